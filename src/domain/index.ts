@@ -1,0 +1,10 @@
+export * from './numericRange';
+export * from './profile/defaultPlanInput';
+export * from './profile/inputRanges';
+export * from './profile/planInput';
+export * from './profile/profile';
+export * from './profile/saleWorksheet';
+export { convertFractionToPct } from './rounding';
+export * from './rules/builtInRuleSet';
+export * from './rules/ruleRanges';
+export * from './rules/ruleSet';
