@@ -1,3 +1,5 @@
+import type { Store } from 'tinybase';
+
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;
@@ -9,8 +11,100 @@ export interface BackButton {
   addListener(listener: () => void): () => void;
 }
 
+/** The database tables of one TinyBase store. The store's table id equals `tableName`. */
+export interface StoreLayout {
+  tableName: string;
+  /** Omitted for a store that has no values. */
+  valuesTableName?: string;
+}
+
+/** Both methods reject on failure, and `save` is atomic. */
+export interface StorePersister {
+  load(): Promise<unknown>;
+  save(): Promise<unknown>;
+}
+
+export interface Persistence {
+  createPersister(store: Store, layout: StoreLayout): StorePersister;
+}
+
+export interface Printer {
+  /** `CSS`: the HTML sets its margins with `@page`. `PRINTER`: the printer applies `marginPt` and the HTML sets none. */
+  readonly marginSource: 'CSS' | 'PRINTER';
+  /** Resolves to the URI of an A4 PDF with a generated name. Has no timeout. */
+  printToFile(html: string, marginPt: number): Promise<string>;
+}
+
+export type SharedFileType = 'PDF' | 'JSON';
+
+export interface Sharing {
+  /** Resolves alike when shared and when cancelled. Rejects while another call is pending. */
+  shareFile(uri: string, options: { fileType: SharedFileType; dialogTitle: string }): Promise<void>;
+}
+
+export interface MailDraft {
+  subject: string;
+  body?: string;
+  attachmentUri: string;
+}
+
+/** `CLOSED` does not mean sent: Android reports every outcome as sent. */
+export type MailResult = 'CLOSED' | 'CANCELLED';
+
+export interface Mail {
+  isAvailable(): Promise<boolean>;
+  composeDraft(draft: MailDraft): Promise<MailResult>;
+}
+
+/** A subdirectory of the app's cache directory. */
+export type ExportDirectory = 'reports' | 'backups';
+
+export interface ExportedFile {
+  uri: string;
+  modifiedAtMs: number;
+}
+
+export interface PickedFile {
+  /** A copy in the cache directory, which the caller deletes. */
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+/** `writeText` and `moveFile` replace a file of the same name and resolve to the new URI. */
+export interface Files {
+  writeText(directory: ExportDirectory, fileName: string, text: string): Promise<string>;
+  moveFile(sourceUri: string, directory: ExportDirectory, fileName: string): Promise<string>;
+  listFiles(directory: ExportDirectory): Promise<ExportedFile[]>;
+  deleteFile(uri: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  readText(uri: string): Promise<string>;
+}
+
+export interface Clock {
+  getCurrentDate(): Date;
+}
+
+export interface IdGenerator {
+  createUuid(): string;
+}
+
+export interface SplashScreen {
+  hide(): void;
+}
+
 /** Every device capability that the app uses. An entry point passes one implementation to `App`. */
 export interface Services {
+  persistence: Persistence;
+  printer: Printer;
+  sharing: Sharing;
+  mail: Mail;
+  files: Files;
   haptics: Haptics;
   backButton: BackButton;
+  clock: Clock;
+  idGenerator: IdGenerator;
+  splashScreen: SplashScreen;
+  appVersion: string;
 }

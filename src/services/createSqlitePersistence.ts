@@ -1,0 +1,32 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
+import type { Persistence } from './Services';
+
+/** Without this handler TinyBase resolves `load` and `save` after a failure. */
+function rethrowError(error: unknown): never {
+  throw error;
+}
+
+export function createSqlitePersistence(openDatabase: () => SQLiteDatabase): Persistence {
+  // TinyBase queues transactions per database object, so every persister must receive the same one.
+  let database: SQLiteDatabase | undefined;
+
+  return {
+    createPersister(store, { tableName, valuesTableName }) {
+      // Opened on first use, so that a failure reaches the start-up screen's Retry.
+      database ??= openDatabase();
+      const tableMap = { [tableName]: tableName };
+      return createExpoSqlitePersister(
+        store,
+        database,
+        {
+          mode: 'tabular',
+          tables: { load: tableMap, save: tableMap },
+          values: valuesTableName ? { load: true, save: true, tableName: valuesTableName } : {},
+        },
+        undefined,
+        rethrowError,
+      );
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import isEqual from 'fast-deep-equal';
+import { BUILT_IN_RULE_SET, ruleSetSchema, type RuleSet } from '../domain';
+import { assertValid } from './formats/decoding';
+import { EMPTY_PREPARED_BY, preparedBySchema, type PreparedBy } from './formats/preparedBy';
+import type { OperationContext } from './OperationContext';
+import { StorageError } from './StorageError';
+
+/** Each write resolves once it is in the database, and otherwise rejects with a `StorageError`. */
+export interface SettingsOperations {
+  /** A rule set that equals the built-in one is not stored, so later built-in rules apply again. */
+  saveRules(ruleSet: RuleSet): Promise<void>;
+  /** Also deletes stored rules that are unreadable. */
+  resetRules(): Promise<void>;
+  savePreparedBy(preparedBy: PreparedBy): Promise<void>;
+}
+
+export function createSettingsOperations({ saved, enqueueTask }: OperationContext): SettingsOperations {
+  function saveRules(ruleSet: RuleSet) {
+    const { editedRules, unreadableRulesReason } = saved.getState();
+    if (unreadableRulesReason) throw new StorageError({ code: 'STORED_RULES_UNREADABLE' });
+    assertValid(ruleSet, ruleSetSchema);
+    const basedOn = editedRules?.basedOn ?? BUILT_IN_RULE_SET.effectiveFrom;
+    return saved.writeChange({
+      editedRules: isEqual(ruleSet, BUILT_IN_RULE_SET) ? null : { basedOn, ruleSet },
+    });
+  }
+
+  function savePreparedBy(preparedBy: PreparedBy) {
+    assertValid(preparedBy, preparedBySchema);
+    return saved.writeChange({ preparedBy: isEqual(preparedBy, EMPTY_PREPARED_BY) ? null : preparedBy });
+  }
+
+  return {
+    saveRules: (ruleSet) => enqueueTask(() => saveRules(ruleSet)),
+    resetRules: () => enqueueTask(() => saved.writeChange({ editedRules: null })),
+    savePreparedBy: (preparedBy) => enqueueTask(() => savePreparedBy(preparedBy)),
+  };
+}
