@@ -1,0 +1,17 @@
+const NATIVE_STYLE = `
+  /* Text in a row shrinks by default in a browser but not on a phone, which would hide overflow.
+     react-native-web gives each Text a dir attribute, and :where lets the app's own styles win. */
+  :where(body [dir]) { flex-shrink: 0; min-width: 0; max-width: 100% }
+  /* Otherwise a drag to the right navigates back in the browser's history. */
+  html, body { overscroll-behavior: none }`;
+
+export function emulateNativeLayout(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(NATIVE_STYLE);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+/** Like a phone's text size setting, text-size-adjust scales font sizes and line heights and nothing else. */
+export function setTextScale(textScalePct: number): void {
+  document.documentElement.style.setProperty('text-size-adjust', `${textScalePct}%`);
+}

@@ -1,0 +1,40 @@
+import type { Page } from 'playwright-core';
+import { applyDisplay, type Display, type Theme } from './displays';
+import type { Preview } from './preview';
+import { runApp, type AppOptions } from './runApp';
+
+export interface ScreenState extends Omit<AppOptions, keyof Variant> {
+  /** In kebab case, starting with the feature: it is also the start of the screenshots' file names. */
+  name: string;
+  /** Leads from the newly opened app to the state. */
+  steps?: (page: Page) => Promise<unknown>;
+  /** Text that may end in an ellipsis or break inside a word. Seeded profile names always may. */
+  truncatableText?: RegExp;
+  /** The state does not outlast a resize or a few seconds (a toast), so each variant opens the app again. */
+  isTransient?: boolean;
+}
+
+export interface Variant {
+  display: Display;
+  theme: Theme;
+}
+
+/** Reaches `state` in the first of `variants`, then calls `inspect` in each of them. */
+export async function visitState(
+  preview: Preview,
+  state: ScreenState,
+  variants: Variant[],
+  inspect: (page: Page, variant: Variant) => Promise<unknown>,
+): Promise<void> {
+  const variantGroups = state.isTransient ? variants.map((variant) => [variant]) : [variants];
+  for (const variantGroup of variantGroups) {
+    await runApp(preview, { ...state, ...variantGroup[0] }, async (page) => {
+      await state.steps?.(page);
+      for (const variant of variantGroup) {
+        await page.emulateMedia({ colorScheme: variant.theme });
+        await applyDisplay(page, variant.display);
+        await inspect(page, variant);
+      }
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { ScreenState } from '../harness/screenState';
+
+export const PLANNER_STATES: ScreenState[] = [{ name: 'planner-first-launch' }];
