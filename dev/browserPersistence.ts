@@ -1,5 +1,5 @@
 import type { Content } from 'tinybase';
-import type { Persistence } from '../src/services/Services';
+import { createContentPersistence } from './createContentPersistence';
 import { applyFault } from './previewControls';
 
 // IndexedDB, because 2,000 profiles exceed the localStorage quota.
@@ -29,19 +29,15 @@ async function runTransaction<Result>(
   });
 }
 
-export const browserPersistence: Persistence = {
-  createPersister: (store, { tableName }) => ({
-    async load() {
-      await applyFault('load');
-      const storedContent = await runTransaction<Content | undefined>('readonly', (objectStore) =>
-        objectStore.get(tableName),
-      );
-      const content = storedContent ?? window.previewControls?.seed?.[tableName];
-      if (content) store.setContent(content);
-    },
-    async save() {
-      await applyFault(tableName === 'draft' ? 'saveDraft' : 'save');
-      await runTransaction('readwrite', (objectStore) => objectStore.put(store.getContent(), tableName));
-    },
-  }),
-};
+export const browserPersistence = createContentPersistence({
+  async readContent(tableName) {
+    const content = await runTransaction<Content | undefined>('readonly', (objectStore) =>
+      objectStore.get(tableName),
+    );
+    return content ?? window.previewControls?.seed?.[tableName];
+  },
+  async writeContent(tableName, content) {
+    await runTransaction('readwrite', (objectStore) => objectStore.put(content, tableName));
+  },
+  applyFault,
+});

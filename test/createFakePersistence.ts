@@ -1,5 +1,5 @@
 import type { Content } from 'tinybase';
-import type { Persistence } from '../src/services/Services';
+import { createContentPersistence } from '../dev/createContentPersistence';
 import type { Faults } from './createFaults';
 
 export function createFakePersistence(faults: Faults, initialContents: Record<string, Content>) {
@@ -8,19 +8,13 @@ export function createFakePersistence(faults: Faults, initialContents: Record<st
   /** The table name of each successful save. */
   const savedTableNames: string[] = [];
 
-  const persistence: Persistence = {
-    createPersister: (store, { tableName }) => ({
-      async load() {
-        await faults.apply('load');
-        const content = contents.get(tableName);
-        if (content) store.setContent(content);
-      },
-      async save() {
-        await faults.apply(tableName === 'draft' ? 'saveDraft' : 'save');
-        contents.set(tableName, store.getContent());
-        savedTableNames.push(tableName);
-      },
-    }),
-  };
+  const persistence = createContentPersistence({
+    readContent: async (tableName) => contents.get(tableName),
+    async writeContent(tableName, content) {
+      contents.set(tableName, content);
+      savedTableNames.push(tableName);
+    },
+    applyFault: faults.apply,
+  });
   return { ...persistence, contents, savedTableNames };
 }

@@ -16,6 +16,8 @@ export interface StoreLayout {
   tableName: string;
   /** Omitted for a store that has no values. */
   valuesTableName?: string;
+  /** Rows that are absent from the store and that `save` must not delete. */
+  preservedRowIds?: readonly string[];
 }
 
 /** Both methods reject on failure, and `save` is atomic. */

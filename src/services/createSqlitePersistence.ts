@@ -7,21 +7,26 @@ function rethrowError(error: unknown): never {
   throw error;
 }
 
+/** A TinyBase `condition` takes no bound parameters. */
+function quoteSqlText(text: string): string {
+  return `'${text.replaceAll("'", "''")}'`;
+}
+
 export function createSqlitePersistence(openDatabase: () => SQLiteDatabase): Persistence {
   // TinyBase queues transactions per database object, so every persister must receive the same one.
   let database: SQLiteDatabase | undefined;
 
   return {
-    createPersister(store, { tableName, valuesTableName }) {
+    createPersister(store, { tableName, valuesTableName, preservedRowIds = [] }) {
       // Opened on first use, so that a failure reaches the start-up screen's Retry.
       database ??= openDatabase();
-      const tableMap = { [tableName]: tableName };
+      const condition = `$tableName._id NOT IN (${preservedRowIds.map(quoteSqlText).join()})` as const;
       return createExpoSqlitePersister(
         store,
         database,
         {
           mode: 'tabular',
-          tables: { load: tableMap, save: tableMap },
+          tables: { load: { [tableName]: tableName }, save: { [tableName]: { tableName, condition } } },
           values: valuesTableName ? { load: true, save: true, tableName: valuesTableName } : {},
         },
         undefined,

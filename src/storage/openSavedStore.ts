@@ -17,7 +17,7 @@ import {
 import { getStorageFailure, StorageError } from './StorageError';
 
 const PROFILES_TABLE = 'profiles';
-const SETTINGS_TABLE = 'settings';
+const LAYOUT = { tableName: PROFILES_TABLE, valuesTableName: 'settings' };
 
 export interface SavedStore {
   getState(): SavedState;
@@ -88,12 +88,14 @@ function createRollback(store: Store): () => void {
  */
 export async function openSavedStore(persistence: Persistence): Promise<SavedStore> {
   const store = createStore();
-  const persister = persistence.createPersister(store, {
-    tableName: PROFILES_TABLE,
-    valuesTableName: SETTINGS_TABLE,
-  });
-  await persister.load();
+  await persistence.createPersister(store, LAYOUT).load();
   const state = createObservable(readState(store));
+
+  // A save rewrites every row of the store, and TinyBase drops a cell that is not valid text. So skipped rows
+  // leave the store, and no statement touches them.
+  const preservedRowIds = state.getValue().skippedProfiles.map(({ id }) => id);
+  preservedRowIds.forEach((id) => store.delRow(PROFILES_TABLE, id));
+  const persister = persistence.createPersister(store, { ...LAYOUT, preservedRowIds });
 
   async function writeChange(change: SavedChange) {
     const rollBack = createRollback(store);

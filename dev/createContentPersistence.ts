@@ -1,0 +1,34 @@
+import type { Content } from 'tinybase';
+import type { Persistence } from '../src/services/Services';
+
+interface ContentBackend {
+  readContent(tableName: string): Promise<Content | undefined>;
+  writeContent(tableName: string, content: Content): Promise<void>;
+  applyFault(operation: 'load' | 'save' | 'saveDraft'): Promise<void>;
+}
+
+/** A stand-in for SQLite that keeps each store's content as one value. The browser preview and the fakes share it. */
+export function createContentPersistence({
+  readContent,
+  writeContent,
+  applyFault,
+}: ContentBackend): Persistence {
+  return {
+    createPersister: (store, { tableName, preservedRowIds = [] }) => ({
+      async load() {
+        await applyFault('load');
+        const content = await readContent(tableName);
+        if (content) store.setContent(content);
+      },
+      async save() {
+        await applyFault(tableName === 'draft' ? 'saveDraft' : 'save');
+        const storedContent = preservedRowIds.length > 0 ? await readContent(tableName) : undefined;
+        const preservedRows = Object.entries(storedContent?.[0][tableName] ?? {}).filter(([id]) =>
+          preservedRowIds.includes(id),
+        );
+        const table = { ...Object.fromEntries(preservedRows), ...store.getTable(tableName) };
+        await writeContent(tableName, [{ [tableName]: table }, store.getValues()]);
+      },
+    }),
+  };
+}
