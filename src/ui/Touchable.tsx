@@ -1,0 +1,6 @@
+import { Pressable, type PressableProps } from 'react-native';
+
+/** A button that dims while pressed. The caller gives it a target of at least 44 pt. */
+export function Touchable({ className = '', ...props }: PressableProps) {
+  return <Pressable role="button" {...props} className={`active:opacity-60 ${className}`} />;
+}

@@ -1,0 +1,53 @@
+import type { Ref } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { TONES } from './tones';
+import { Touchable } from './Touchable';
+
+interface ValuePillProps {
+  label: string;
+  text: string;
+  onPress: () => void;
+  accessibilityHint: string;
+  isActive?: boolean;
+  isInvalid?: boolean;
+  ref?: Ref<View>;
+}
+
+/** An editable value. A screen reader hears "`label`, `text`". */
+export function ValuePill({
+  label,
+  text,
+  onPress,
+  accessibilityHint,
+  isActive = false,
+  isInvalid = false,
+  ref,
+}: ValuePillProps) {
+  const { className, color } = TONES[isInvalid ? 'danger' : 'accent'];
+  return (
+    <View ref={ref} collapsable={false}>
+      <Touchable
+        aria-label={`${label}, ${text}`}
+        accessibilityHint={accessibilityHint}
+        onPress={onPress}
+        className="min-h-11 justify-center"
+      >
+        <View
+          className={`min-w-14 items-center rounded-xl border-2 px-2.5 py-1 ${className} ${isActive ? 'border-accent' : 'border-transparent'}`}
+        >
+          <Text
+            size="heading"
+            weight="semibold"
+            color={color}
+            isTabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {text}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}

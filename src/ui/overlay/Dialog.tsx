@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../Text';
+import { SCREEN_MARGIN } from '../tokens';
+import { useOverlayLayer } from './OverlayContext';
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  panel: { width: '88%', maxWidth: 360, flexShrink: 1, marginBottom: SCREEN_MARGIN },
+});
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** `Button`s, the main one last. Each takes `className="grow"`; they stack when they do not fit in a row. */
+  actions: ReactNode;
+}
+
+/** A centred dialog that stays above the system keyboard. Pass it to `openOverlay`. */
+export function Dialog({ title, message, children, actions }: DialogProps) {
+  const { progress } = useOverlayLayer();
+  const insets = useSafeAreaInsets();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.95 + 0.05 * progress.get() }],
+  }));
+  return (
+    // Android does not resize an edge-to-edge window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, { paddingTop: insets.top + SCREEN_MARGIN }]}
+    >
+      <Animated.View style={[styles.panel, fadeStyle]}>
+        <View role="dialog" aria-modal aria-label={title} className="shrink gap-5 rounded-3xl bg-surface p-5">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            className="grow-0"
+            contentContainerClassName="gap-2"
+          >
+            <Text role="heading" size="title" weight="bold">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="secondary">{message}</Text>}
+            {children}
+          </ScrollView>
+          <View className="flex-row flex-wrap-reverse gap-2">{actions}</View>
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
