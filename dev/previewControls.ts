@@ -11,6 +11,8 @@ export interface PreviewControls {
   isMailAvailable?: boolean;
   /** Default false. */
   isMailCancelled?: boolean;
+  /** The system text size that `useWindowDimensions` reports after the next resize event. Default 1. */
+  fontScale?: number;
 }
 
 declare global {

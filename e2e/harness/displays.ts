@@ -11,11 +11,11 @@ export interface Display {
   height: number;
   /** The heights of the status bar and the home indicator. */
   insets: { top: number; bottom: number };
-  textScalePct: number;
+  fontScale: number;
 }
 
 function createDisplay(width: number, height: number, top: number, bottom: number): Display {
-  return { name: `${width}x${height}`, width, height, insets: { top, bottom }, textScalePct: 100 };
+  return { name: `${width}x${height}`, width, height, insets: { top, bottom }, fontScale: 1 };
 }
 
 const SMALL_DISPLAY = createDisplay(360, 640, 24, 16);
@@ -23,7 +23,7 @@ export const DEFAULT_DISPLAY = createDisplay(390, 844, 47, 34);
 
 /** Smallest first, so that what a state scrolls into view stays in view as the viewport grows. */
 export const DISPLAYS: Display[] = [
-  { ...SMALL_DISPLAY, name: 'large-text', textScalePct: 130 },
+  { ...SMALL_DISPLAY, name: 'large-text', fontScale: 1.3 },
   SMALL_DISPLAY,
   DEFAULT_DISPLAY,
   createDisplay(430, 932, 59, 34),
@@ -42,6 +42,6 @@ export async function applyDisplay(page: Page, display: Display): Promise<void> 
   const session = await getCdpSession(page);
   await page.setViewportSize({ width: display.width, height: display.height });
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: display.insets });
-  await page.evaluate((textScalePct) => window.harness.setTextScale(textScalePct), display.textScalePct);
+  await page.evaluate((fontScale) => window.harness.setFontScale(fontScale), display.fontScale);
   await waitUntilSettled(page);
 }

@@ -19,7 +19,7 @@ export interface AppOptions {
   /** The profiles, draft and settings that the app finds in storage. */
   seed?: StoredData;
   /** How the stand-ins behave from the start, such as `{ faults: { load: 'fail' } }`. */
-  controls?: Omit<PreviewControls, 'seed'>;
+  controls?: Omit<PreviewControls, 'seed' | 'fontScale'>;
   display?: Display;
   theme?: Theme;
   /** Console errors that the scenario provokes on purpose. */

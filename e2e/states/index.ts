@@ -8,7 +8,7 @@
 //     steps: (page) => openTab(page, 'Schedule'),
 //   }
 //
-// In ../harness, screenState.ts and runApp.ts define the options; controls.ts and touch.ts hold the steps.
+// In ../harness, screenState.ts and runApp.ts define the options; controls.ts, keypad.ts and touch.ts hold the steps.
 //
 //   npm run screenshots -- schedule-shortfall --sheet      (--help lists the options)
 //   npm run test:e2e -- schedule

@@ -10,8 +10,3 @@ export function emulateNativeLayout(): void {
   styleSheet.replaceSync(NATIVE_STYLE);
   document.adoptedStyleSheets.push(styleSheet);
 }
-
-/** Like a phone's text size setting, text-size-adjust scales font sizes and line heights and nothing else. */
-export function setTextScale(textScalePct: number): void {
-  document.documentElement.style.setProperty('text-size-adjust', `${textScalePct}%`);
-}
