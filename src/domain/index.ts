@@ -21,6 +21,7 @@ export * from './rules/builtInRuleSet';
 export * from './rules/ruleRanges';
 export * from './rules/ruleSet';
 export * from './schedule/calendar';
+export { calculateAgentFee } from './schedule/charges';
 export * from './schedule/stage';
 export * from './schedule/stageTotals';
 export type { AbsdRefund, AbsdRemission } from './stamp-duty/absd';

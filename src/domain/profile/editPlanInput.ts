@@ -5,9 +5,9 @@ import type { Buyer, PlanInput, Property } from './planInput';
 
 // Each edit returns a new, valid `PlanInput` and shares the groups that it leaves unchanged.
 
-type InputGroup = 'property' | 'loan' | 'funds' | 'costs';
+export type InputGroupName = 'property' | 'loan' | 'funds' | 'costs';
 
-export function updateGroup<Group extends InputGroup>(
+export function updateGroup<Group extends InputGroupName>(
   input: PlanInput,
   group: Group,
   changes: Partial<PlanInput[Group]>,

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { formatQuantity } from '../../format/quantity';
 import { useServices } from '../../services/ServicesContext';
+import { useKeypad } from '../keypad/KeypadContext';
 import type { NumberInputProps } from '../numberInput';
 import { findStopPosition, getStops } from './scale';
 import { SliderTrack } from './SliderTrack';
@@ -30,6 +31,7 @@ export function Slider({
   onCancel,
 }: SliderProps) {
   const { haptics } = useServices();
+  const { closeKeypad } = useKeypad();
   const stops = getStops(range);
   const lastIndex = stops.length - 1;
   const position = findStopPosition(stops, value);
@@ -71,6 +73,7 @@ export function Slider({
     const stop =
       stops[nativeEvent.actionName === 'increment' ? Math.floor(position) + 1 : Math.ceil(position) - 1];
     if (stop === undefined) return;
+    closeKeypad();
     onEditStart?.();
     onCommit(stop);
   }

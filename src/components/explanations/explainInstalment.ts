@@ -1,0 +1,48 @@
+import { splitInstalment } from '../../domain';
+import { formatCount, formatMoney, formatPercent } from '../../format/number';
+import { describeTenureCut } from './explainMaxLoan';
+import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
+
+export function explainInstalment(source: ExplanationSource): Explanation {
+  const { plan } = source;
+  const { cpf, loanTerms } = plan.assessment;
+  const heading = { title: 'Monthly instalment', value: plan.monthlyInstalment };
+  if (plan.loanAmount === 0) {
+    return {
+      ...heading,
+      summary: 'There is no loan, so there is nothing to repay.',
+      rows: [],
+      notes: keepPresent([describeTenureCut(source)]),
+    };
+  }
+
+  const { fromCpf, fromCash } = splitInstalment(plan.monthlyInstalment, cpf);
+  return {
+    ...heading,
+    summary: `Repays ${formatMoney(plan.loanAmount)} over ${formatCount(plan.tenureYears, 'year')} at ${formatPercent(plan.ratePct)} a year.`,
+    rows: [
+      {
+        label: 'From CPF',
+        value: fromCpf,
+        detail:
+          cpf.leaseFactor === 0
+            ? 'The lease is too short for CPF'
+            : `Out of ${formatMoney(cpf.netContribution)} a month free in the Ordinary Account`,
+      },
+      { label: 'From cash', value: fromCash },
+      {
+        label: 'Total interest',
+        value: plan.totalInterest,
+        detail: 'Over the life of the loan, if the rate stays the same',
+        isTotal: true,
+      },
+    ],
+    notes: keepPresent([
+      describeTenureCut(source),
+      plan.drawdowns.length > 1 &&
+        'The loan is paid out in stages, so the instalment starts low and rises. The Schedule shows each step.',
+      loanTerms.stressRatePct > plan.ratePct &&
+        `Your income is tested at ${formatPercent(loanTerms.stressRatePct)}, where the instalment is ${formatMoney(plan.stressInstalment)}.`,
+    ]),
+  };
+}

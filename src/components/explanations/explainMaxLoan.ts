@@ -1,0 +1,143 @@
+import {
+  calculateIncomeForFullLtv,
+  convertFractionToPct,
+  type LoanLimitKind,
+  type Plan,
+  type ServicingTest,
+} from '../../domain';
+import { formatCount, formatDecimal, formatMoney, formatPercent } from '../../format/number';
+import { describeTenureLimit } from './describeTenureLimit';
+import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
+
+interface LoanLimit {
+  kind: LoanLimitKind;
+  label: string;
+  amount: number;
+  detail: string;
+}
+
+/** "the S$580,000 valuation", or the price where that is lower. */
+export function describeLendingBase({ lendingBase, price }: Plan): string {
+  return `the ${formatMoney(lendingBase)} ${lendingBase < price ? 'valuation' : 'price'}`;
+}
+
+function describeServicingLimit({ cap, income, debt }: ServicingTest, debtLabel: string, plan: Plan): string {
+  const debtText = debt > 0 ? `, less ${formatMoney(debt)} of ${debtLabel}` : '';
+  const rateText = formatPercent(plan.assessment.loanTerms.stressRatePct);
+  return `${formatPercent(convertFractionToPct(cap))} of ${formatMoney(income)} a month${debtText}, tested at ${rateText} over ${formatCount(plan.tenureYears, 'year')}`;
+}
+
+function listLoanLimits({ plan, ruleSet }: ExplanationSource): LoanLimit[] {
+  const { tdsrTest, msrTest, purchase } = plan.assessment;
+  const { hdbLoanLimit, msrLimit } = plan;
+  const limits: LoanLimit[] = [
+    {
+      kind: 'LTV',
+      label: 'Property value (LTV)',
+      amount: plan.ltvLimit,
+      detail: `${formatPercent(plan.ltvLimitPct)} of ${describeLendingBase(plan)}`,
+    },
+  ];
+  if (msrTest && msrLimit !== null) {
+    limits.push({
+      kind: 'MSR',
+      label: 'Mortgage ratio (MSR)',
+      amount: msrLimit,
+      detail: describeServicingLimit(msrTest, 'housing instalments', plan),
+    });
+  }
+  limits.push({
+    kind: 'TDSR',
+    label: 'All debts (TDSR)',
+    amount: plan.tdsrLimit,
+    detail: describeServicingLimit(tdsrTest, 'debts', plan),
+  });
+  if (hdbLoanLimit) {
+    const proceedsText =
+      hdbLoanLimit.proceedsApplied > 0
+        ? ` and ${formatMoney(hdbLoanLimit.proceedsApplied)} of sale proceeds`
+        : '';
+    limits.push({
+      kind: 'AFTER_CPF',
+      label: 'After using your CPF',
+      amount: hdbLoanLimit.limit,
+      detail:
+        `HDB lends what is left after ${formatMoney(hdbLoanLimit.cpfApplied)} of CPF${plan.assessment.cpf.grants > 0 ? ' and grants' : ''}${proceedsText}. ` +
+        `${purchase.members.length > 1 ? 'Each of you' : 'You'} may keep ${formatMoney(ruleSet.hdbOaRetainedPerMember)} in CPF.`,
+    });
+  }
+  return limits.sort((first, second) => first.amount - second.amount);
+}
+
+function describeAge({ input, plan }: ExplanationSource): string {
+  const ageText = formatDecimal(plan.assessment.income.age);
+  return input.buyers.length === 1 ? `your age of ${ageText}` : `your income-weighted age of ${ageText}`;
+}
+
+/** Which loan-to-value tier applies, and why. */
+export function describeLtvTier(source: ExplanationSource): string {
+  const { plan, ruleSet } = source;
+  const { purchase, loanTerms, cpf } = plan.assessment;
+  const limitText = `The loan-to-value (LTV) limit is ${formatPercent(plan.ltvLimitPct)}`;
+  if (purchase.isHdbLoan) {
+    const fullLtvText = formatPercent(convertFractionToPct(ruleSet.hdbLtv));
+    return cpf.leaseFactor < 1
+      ? `${limitText}, not HDB’s usual ${fullLtvText}, because the lease is short for your age.`
+      : `${limitText} for an HDB loan.`;
+  }
+
+  const { housingLoanCount, longTenureReason } = loanTerms;
+  const loansText =
+    housingLoanCount === 0 ? 'no other housing loan' : formatCount(housingLoanCount, 'other housing loan');
+  const standardTenureYears = purchase.isFlat ? ruleSet.hdbMaxTenure : ruleSet.bankMaxTenure;
+  const tenureText = {
+    TENURE: `the tenure is over ${formatCount(standardTenureYears, 'year')}`,
+    AGE: `${describeAge(source)} plus ${formatCount(plan.tenureYears, 'year')} is over ${ruleSet.ageTenureLimit}`,
+    NONE: `the loan ends within ${formatCount(standardTenureYears, 'year')} and by age ${ruleSet.ageTenureLimit}`,
+  }[longTenureReason ?? 'NONE'];
+  return `${limitText} because you have ${loansText} and ${tenureText}.`;
+}
+
+/** null where the entered tenure is used in full. */
+export function describeTenureCut({ input, plan, ruleSet }: ExplanationSource): string | null {
+  if (plan.tenureYears === input.loan.tenureYears) return null;
+  const reason = describeTenureLimit(plan, ruleSet);
+  return plan.tenureYears === 0
+    ? `No loan is possible: ${reason}.`
+    : `The tenure is cut from ${input.loan.tenureYears} to ${formatCount(plan.tenureYears, 'year')}: ${reason}.`;
+}
+
+export function describeIncomeForFullLtv(plan: Plan): string | null {
+  const requiredIncome = calculateIncomeForFullLtv(plan);
+  if (requiredIncome === null) return null;
+  const extraIncome = Math.ceil(requiredIncome - plan.assessment.income.assessedIncome);
+  return (
+    `Income limits this loan. A counted income of ${formatMoney(requiredIncome)} a month, ` +
+    `${formatMoney(extraIncome)} more than now, would reach the full ${formatMoney(plan.ltvLimit)}.`
+  );
+}
+
+export function explainMaxLoan(source: ExplanationSource): Explanation {
+  const { plan } = source;
+  const limits = listLoanLimits(source);
+  const largestAmount = Math.max(1, ...limits.map(({ amount }) => amount));
+  return {
+    title: 'Max loan',
+    value: plan.maxLoan,
+    summary: 'You can borrow the lowest of these limits.',
+    rows: limits.map(({ kind, label, amount, detail }) => ({
+      label,
+      value: amount,
+      detail,
+      barFraction: amount / largestAmount,
+      badge: kind === plan.bindingLimit ? 'Lowest' : undefined,
+    })),
+    notes: keepPresent([
+      describeIncomeForFullLtv(plan),
+      describeLtvTier(source),
+      describeTenureCut(source),
+      plan.loanAmount < plan.maxLoan &&
+        `You chose to borrow ${formatMoney(plan.loanAmount)}, which is ${formatPercent(plan.ltvPct, 1)} of ${describeLendingBase(plan)}.`,
+    ]),
+  };
+}

@@ -1,0 +1,32 @@
+import type { AffordabilityStatus, ChargeKind, PlanInput, Property, Residency } from '../domain';
+
+export const STATUS_LABELS: Record<AffordabilityStatus, string> = {
+  AFFORDABLE: 'Affordable',
+  NOT_AFFORDABLE: 'Not affordable',
+  NOT_ELIGIBLE: 'Not eligible',
+};
+
+export const RESIDENCY_LABELS: Record<Residency, string> = {
+  SC: 'Citizen',
+  SPR: 'PR',
+  FOREIGNER: 'Foreigner',
+};
+
+export const CHARGE_LABELS: Record<ChargeKind, string> = {
+  BSD: 'Buyer’s stamp duty',
+  ABSD: 'Additional buyer’s stamp duty',
+  LEGAL_FEES: 'Legal fees',
+  MORTGAGE_DUTY: 'Mortgage duty',
+  AGENT_FEE: 'Agent fee with GST',
+  OTHER_COSTS: 'Other costs',
+};
+
+const PROPERTY_LABELS: Record<Property['type'], Record<Property['saleType'], string>> = {
+  HDB: { RESALE: 'HDB resale', NEW: 'New HDB flat' },
+  EC: { RESALE: 'EC resale', NEW: 'New EC' },
+  PRIVATE: { RESALE: 'Private resale', NEW: 'New launch' },
+};
+
+export function describeProperty({ property }: PlanInput): string {
+  return PROPERTY_LABELS[property.type][property.saleType];
+}
