@@ -1,0 +1,43 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './features/startup/ErrorBoundary';
+import { StartupGate } from './features/startup/StartupGate';
+import { useDraftLifecycle } from './features/startup/useDraftLifecycle';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services/Services';
+import { ServicesContext } from './services/ServicesContext';
+import { KeypadProvider } from './ui/keypad/KeypadProvider';
+import { OverlayProvider } from './ui/overlay/OverlayProvider';
+import { ToastHost } from './ui/toast';
+
+function Screens() {
+  useDraftLifecycle();
+  return (
+    <>
+      <ErrorBoundary>
+        <KeypadProvider>
+          <OverlayProvider>
+            <RootNavigator />
+          </OverlayProvider>
+        </KeypadProvider>
+      </ErrorBoundary>
+      <ToastHost />
+    </>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <StartupGate>
+            <Screens />
+          </StartupGate>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

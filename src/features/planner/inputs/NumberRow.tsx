@@ -1,0 +1,51 @@
+import { createFieldContext, type NumberField } from '../../../components/inputs/inputField';
+import { LOAN_AMOUNT_FIELD } from '../../../components/inputs/loanFields';
+import type { PlanState } from '../../../storage';
+import { SliderField } from '../../../ui/slider/SliderField';
+import { useInputEditor } from '../useInputEditor';
+import { usePlanView } from '../usePlanView';
+
+export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerIndex: number }) {
+  const { automatic } = field;
+  const editor = useInputEditor();
+  const { value, hint, marker, isAutomatic } = usePlanView((state) => {
+    const context = createFieldContext(state, buyerIndex);
+    return {
+      value: field.getValue(context),
+      hint: field.getHint?.(context),
+      marker: field.getMarker?.(context),
+      isAutomatic: automatic?.isActive(context),
+    };
+  });
+
+  function createUpdate(nextValue: number) {
+    return (state: PlanState) => field.setValue(createFieldContext(state, buyerIndex), nextValue);
+  }
+
+  const reset =
+    automatic && !isAutomatic
+      ? {
+          label: automatic.resetLabel,
+          onPress: () => editor.applyEdit((state) => automatic.reset(createFieldContext(state, buyerIndex))),
+        }
+      : undefined;
+
+  return (
+    <SliderField
+      label={field.label}
+      unit={field.unit}
+      range={field.range}
+      value={value}
+      valueText={isAutomatic ? automatic?.valueText : undefined}
+      hint={hint}
+      marker={marker}
+      reset={reset}
+      onEditStart={editor.startEdit}
+      onChange={(nextValue) => editor.previewEdit(createUpdate(nextValue))}
+      onCommit={(nextValue) =>
+        editor.commitEdit(createUpdate(nextValue), field === LOAN_AMOUNT_FIELD ? nextValue : 0)
+      }
+      onCancel={editor.cancelEdit}
+    />
+  );
+}

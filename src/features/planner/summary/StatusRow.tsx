@@ -1,0 +1,45 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { STATUS_LABELS } from '../../../components/labels';
+import { StatusChip } from '../../../components/StatusChip';
+import { formatMoney } from '../../../format/number';
+import { usePlanSelector, type PlanState } from '../../../storage';
+import { Icon } from '../../../ui/Icon';
+import { useOpenOverlay } from '../../../ui/overlay/OverlayContext';
+import { Touchable } from '../../../ui/Touchable';
+import { StatusSheet } from '../status/StatusSheet';
+import { SummaryText } from './SummaryText';
+
+function describeNextStep({ plan, getMaxPrice }: PlanState): string {
+  if (plan.affordabilityStatus === 'NOT_ELIGIBLE') return 'See why';
+  if (plan.affordabilityStatus === 'NOT_AFFORDABLE') return `Need ${formatMoney(plan.totalShortfall)} more`;
+  return `Up to ${formatMoney(getMaxPrice() ?? plan.price)}`;
+}
+
+export function StatusRow() {
+  const openOverlay = useOpenOverlay();
+  const status = usePlanSelector(({ plan }) => plan.affordabilityStatus);
+  const nextStep = usePlanSelector(describeNextStep);
+  return (
+    <Touchable
+      aria-label={`${STATUS_LABELS[status]}, ${nextStep}`}
+      accessibilityHint="Shows the highest price and what would help"
+      onPress={() => openOverlay(() => <StatusSheet />)}
+      className="h-11 flex-row items-center justify-between"
+    >
+      <StatusChip status={status} isOnSummary maxFontSizeMultiplier={1} />
+      <View className="-mr-1.5 shrink flex-row items-center">
+        <SummaryText
+          size="label"
+          weight="semibold"
+          color="summary-accent"
+          maxFontSizeMultiplier={1}
+          className="shrink"
+        >
+          {nextStep}
+        </SummaryText>
+        <Icon glyph={ChevronRight} size={16} color="summary-accent" />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,15 @@
+import isEqual from 'fast-deep-equal';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
+import { useStorage, type PlanState } from '../../storage';
+
+/** Selects plain data from the plan, and re-renders only when that data differs by value. */
+export function usePlanView<View>(selectView: (state: PlanState) => View): View {
+  const storage = useStorage();
+  return useSyncExternalStoreWithSelector(
+    storage.subscribeToPlanState,
+    storage.getPlanState,
+    null,
+    selectView,
+    isEqual,
+  );
+}

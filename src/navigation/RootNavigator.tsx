@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useColorScheme } from 'react-native';
+import { CompareScreen } from '../features/compare/CompareScreen';
+import { ReportScreen } from '../features/report/ReportScreen';
+import { useKeypad } from '../ui/keypad/KeypadContext';
+import { useColors } from '../ui/useColors';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function useNavigationTheme(): Theme {
+  const colors = useColors();
+  return {
+    ...DefaultTheme,
+    dark: useColorScheme() === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.primary,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const { closeKeypad } = useKeypad();
+  return (
+    // A screen reader changes screens without the touch that otherwise closes the keypad.
+    <NavigationContainer theme={useNavigationTheme()} onStateChange={closeKeypad}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} options={{ presentation: 'modal' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

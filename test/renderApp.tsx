@@ -1,0 +1,29 @@
+import { act, render } from '@testing-library/react-native';
+import { App } from '../src/App';
+import type { Services } from '../src/services/Services';
+import { buildPlanInput, type PlanInputOverrides } from './buildPlanInput';
+import type { StoredData } from './buildStoredContent';
+import { createFakeServices } from './createFakeServices';
+
+/** Runs pending promises, and the timers due within `durationMs`. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the whole app on `services`. Call `screen.unmount()` and then this again to restart it. */
+export async function startApp(services: Services) {
+  render(<App services={services} />);
+  await advanceTime();
+}
+
+/** Starts the whole app on fake services that hold `storedData`. */
+export async function renderApp(storedData: StoredData = {}) {
+  const services = createFakeServices(storedData);
+  await startApp(services);
+  return services;
+}
+
+/** Starts the whole app with an unsaved draft. */
+export function renderAppWithInput(overrides: PlanInputOverrides, storedData: StoredData = {}) {
+  return renderApp({ ...storedData, draft: { input: buildPlanInput(overrides) } });
+}
