@@ -4,7 +4,7 @@
 //
 //   {
 //     name: 'schedule-shortfall',
-//     seed: { draft: { input: buildPlanInput({ funds: { cash: 10_000 } }) } },
+//     seed: seedOpenProfile({ funds: { cash: 10_000 } }),
 //     steps: (page) => openTab(page, 'Schedule'),
 //   }
 //

@@ -1,15 +1,8 @@
 import type { Page } from 'playwright-core';
-import { buildPlanInput, type PlanInputOverrides } from '../../test/buildPlanInput';
-import { buildProfile } from '../../test/buildProfile';
 import { PURCHASE_CASES } from '../../test/cases/purchaseCases';
 import { tapButton } from '../harness/controls';
 import type { ScreenState } from '../harness/screenState';
-
-function seedOpenProfile(overrides: PlanInputOverrides, name = 'Client A') {
-  const input = buildPlanInput(overrides);
-  const profile = buildProfile({ name, ...input });
-  return { profiles: [profile], draft: { profileId: profile.id, input } };
-}
+import { seedOpenProfile } from '../harness/seedOpenProfile';
 
 async function switchToGroup(page: Page, title: string) {
   await tapButton(page, 'Buyers');
