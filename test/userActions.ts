@@ -68,3 +68,11 @@ export async function dragSlider(label: string, range: NumericRange, ...values: 
   moveSlider(label, range, ...values);
   await releaseSlider(label);
 }
+
+/** Picks a date, written as "1 Mar 2015", whose year is on the picker's first page. */
+export async function pickDate(label: string, dateText: string) {
+  const [, monthName = '', year = ''] = dateText.split(' ');
+  fireEvent.press(getPill(label));
+  await advanceTime();
+  for (const name of [year, monthName, dateText]) await pressByRole('radio', name);
+}

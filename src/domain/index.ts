@@ -20,6 +20,8 @@ export { convertFractionToPct } from './rounding';
 export * from './rules/builtInRuleSet';
 export * from './rules/ruleRanges';
 export * from './rules/ruleSet';
+export * from './sale/applySaleWorksheet';
+export * from './sale/calculateSaleProceeds';
 export * from './schedule/calendar';
 export { calculateAgentFee } from './schedule/charges';
 export * from './schedule/stage';

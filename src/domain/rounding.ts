@@ -9,6 +9,11 @@ export function floorDollars(amount: number): number {
   return Math.max(0, Math.floor(amount + DOLLAR_EPSILON));
 }
 
+/** Rounds up to the dollar, never below 0. 15,260.0000001 is floating-point error and gives 15,260. */
+export function ceilDollars(amount: number): number {
+  return Math.max(0, Math.ceil(amount - DOLLAR_EPSILON));
+}
+
 export function floorYears(years: number): number {
   return Math.max(0, Math.floor(years + YEAR_EPSILON));
 }

@@ -9,9 +9,12 @@ export const saleWorksheetSchema = z.strictObject({
   /** Before GST. */
   agentFeePct: createRangeSchema(INPUT_RANGES.agentFeePct),
   legalFees: createRangeSchema(INPUT_RANGES.legalFees),
-  purchaseDate: z.iso.date(),
+  /** null until chosen: a default date would decide the seller's stamp duty unseen. */
+  purchaseDate: z.iso.date().nullable(),
   /** Stored, so that the seller's stamp duty of a saved profile does not change with the clock. */
   saleDate: z.iso.date(),
+  /** The deficit already subtracted from `funds.cash`, so that it is subtracted only once. */
+  deductedFromCash: createRangeSchema(INPUT_RANGES.cashAmount),
 });
 
 export type SaleWorksheet = z.infer<typeof saleWorksheetSchema>;
