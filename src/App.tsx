@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './features/startup/ErrorBoundary';
 import { StartupGate } from './features/startup/StartupGate';
 import { useDraftLifecycle } from './features/startup/useDraftLifecycle';
+import { useSkippedProfilesToast } from './features/startup/useSkippedProfilesToast';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/ServicesContext';
@@ -13,6 +14,7 @@ import { ToastHost } from './ui/toast';
 
 function Screens() {
   useDraftLifecycle();
+  useSkippedProfilesToast();
   return (
     <>
       <ErrorBoundary>

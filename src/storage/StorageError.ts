@@ -7,7 +7,8 @@ export type StorageFailure =
   | { code: 'INVALID_VALUE'; fieldPath: string }
   /** Saving would destroy stored rules that this version cannot read. `resetRules` removes them. */
   | { code: 'STORED_RULES_UNREADABLE' }
-  | { code: 'BACKUP_TOO_LARGE' | 'BACKUP_WRONG_FILE' | 'BACKUP_DAMAGED' | 'BACKUP_NEWER_VERSION' }
+  | { code: 'BACKUP_TOO_LARGE' | 'BACKUP_UNREADABLE' }
+  | { code: 'BACKUP_WRONG_FILE' | 'BACKUP_DAMAGED' | 'BACKUP_NEWER_VERSION' }
   | { code: 'BACKUP_INVALID_PROFILE'; profileNumber: number; profileName: string | null; fieldPath: string }
   | { code: 'BACKUP_INVALID_SETTINGS'; fieldPath: string }
   | { code: 'BACKUP_EXCEEDS_PROFILE_LIMIT'; resultingCount: number };

@@ -146,6 +146,15 @@ describe('renameProfile', () => {
     });
   });
 
+  it('keeps unsaved changes when it overwrites the open profile', async () => {
+    const { storage } = await openWithClientA();
+    await commitPrice(storage, 850_000);
+
+    await storage.renameProfile(clientB.id, 'Client A', { shouldOverwrite: true });
+
+    expect([storage.draft.getDraft().profileId, getDraftPrice(storage)]).toEqual([clientB.id, 850_000]);
+  });
+
   it('opens the renamed profile when it overwrites the open one', async () => {
     const { storage } = await openWithClientA();
 

@@ -1,9 +1,9 @@
 import { getProfileNameKey, profileSchema, type Profile } from '../domain';
 import { assertValid } from './formats/decoding';
-import { BLANK_DRAFT, createDraftFromProfile } from './formats/draft';
+import { BLANK_DRAFT, createDraftFromProfile, hasSameContent } from './formats/draft';
 import type { OperationContext } from './OperationContext';
 import { createCopyName, findNameError } from './profileName';
-import { countProfileRows, findProfileByName, MAX_PROFILE_COUNT } from './savedState';
+import { countProfileRows, findOpenProfile, findProfileByName, MAX_PROFILE_COUNT } from './savedState';
 import { StorageError } from './StorageError';
 
 export interface OverwriteOption {
@@ -13,6 +13,11 @@ export interface OverwriteOption {
 
 /** Each write resolves once it is in the database, and otherwise rejects with a `StorageError`. */
 export interface ProfileOperations {
+  /** The saved profile that the draft was opened from. */
+  getOpenProfile(): Profile | undefined;
+  findProfileByName(name: string): Profile | undefined;
+  /** A name for a copy that no profile has. */
+  suggestCopyName(name: string): string;
   /** Saves the draft to the profile that it was opened from. */
   saveProfile(): Promise<Profile>;
   /** Saves the draft under `name`, and makes that the open profile. */
@@ -20,7 +25,7 @@ export interface ProfileOperations {
   renameProfile(id: string, name: string, option?: OverwriteOption): Promise<Profile>;
   duplicateProfile(id: string): Promise<Profile>;
   /** Deleting the open profile opens a blank one. */
-  deleteProfile(id: string): Promise<void>;
+  deleteProfile(id: string): Promise<Profile>;
   /** Discards unsaved changes, as does `openBlankProfile`. */
   openProfile(id: string): Promise<void>;
   openBlankProfile(): Promise<void>;
@@ -80,26 +85,42 @@ export function createProfileOperations(context: OperationContext): ProfileOpera
     const overwrittenProfile = sameNameProfile?.id === id ? undefined : sameNameProfile;
     assertOverwriteAllowed(overwrittenProfile, option);
     await saved.writeChange({ upsertedProfiles: [profile], deletedProfileId: overwrittenProfile?.id });
-    if (draft.getDraft().profileId === overwrittenProfile?.id)
-      draft.commitDraft(createDraftFromProfile(profile));
+    if (draft.getDraft().profileId === overwrittenProfile?.id) {
+      // Unsaved changes outlive the profile that they were made to.
+      const hadUnsavedChanges = !hasSameContent(draft.getDraft(), createDraftFromProfile(overwrittenProfile));
+      draft.commitDraft(
+        hadUnsavedChanges ? { ...draft.getDraft(), profileId: id } : createDraftFromProfile(profile),
+      );
+    }
     return profile;
+  }
+
+  function suggestCopyName(name: string) {
+    return createCopyName(
+      name,
+      new Set(saved.getState().profiles.map((profile) => getProfileNameKey(profile.name))),
+    );
   }
 
   async function duplicateProfile(id: string) {
     const original = getProfile(id);
-    const takenNameKeys = new Set(saved.getState().profiles.map(({ name }) => getProfileNameKey(name)));
-    const identity = createIdentity(createCopyName(original.name, takenNameKeys));
+    const identity = createIdentity(suggestCopyName(original.name));
     const profile = { ...original, ...identity, updatedAt: identity.createdAt };
     await saved.writeChange({ upsertedProfiles: [profile] });
     return profile;
   }
 
   async function deleteProfile(id: string) {
-    await saved.writeChange({ deletedProfileId: getProfile(id).id });
+    const profile = getProfile(id);
+    await saved.writeChange({ deletedProfileId: id });
     if (draft.getDraft().profileId === id) draft.commitDraft(BLANK_DRAFT);
+    return profile;
   }
 
   return {
+    getOpenProfile: () => findOpenProfile(saved.getState(), draft.getDraft()),
+    findProfileByName: (name) => findProfileByName(saved.getState(), name),
+    suggestCopyName,
     saveProfile: () => enqueueTask(() => writeDraftAs(getProfile(draft.getDraft().profileId))),
     saveProfileAs: (name, option) => enqueueTask(() => saveProfileAs(name, option)),
     renameProfile: (id, name, option) => enqueueTask(() => renameProfile(id, name, option)),

@@ -4,7 +4,7 @@ import type { UnreadableReason } from './formats/decoding';
 import type { Draft } from './formats/draft';
 import type { PreparedBy } from './formats/preparedBy';
 import type { PlanState } from './planState';
-import { findOpenProfile, getRuleSet, type SavedState, type SkippedProfile } from './savedState';
+import { getRuleSet, type SavedState, type SkippedProfile } from './savedState';
 import { useStorage } from './StorageContext';
 
 /** `selector` runs on every slider event, and must return a primitive or a stable reference. */
@@ -27,10 +27,7 @@ function useSavedSelector<Selection>(selector: (state: SavedState) => Selection)
 /** The open profile's name, or null before its first save. */
 export function useProfileName(): string | null {
   const storage = useStorage();
-  return useSyncExternalStore(
-    storage.subscribeToPlanState,
-    () => findOpenProfile(storage.getSavedState(), storage.draft.getDraft())?.name ?? null,
-  );
+  return useSyncExternalStore(storage.subscribeToPlanState, () => storage.getOpenProfile()?.name ?? null);
 }
 
 export function useHasUnsavedChanges(): boolean {

@@ -9,6 +9,7 @@ import { COST_FIELDS } from '../../components/inputs/costFields';
 import { FUNDS_FIELDS } from '../../components/inputs/fundsFields';
 import { LOAN_FIELDS } from '../../components/inputs/loanFields';
 import { PROPERTY_FIELDS } from '../../components/inputs/propertyFields';
+import { SaveActions } from '../../components/profile-actions/SaveActions';
 import { RuleDateFooter } from '../../components/RuleDateFooter';
 import { useProfileName } from '../../storage';
 import { HeaderAction } from '../../ui/HeaderAction';
@@ -35,6 +36,7 @@ export function PlannerScreen() {
       title={profileName ?? 'New profile'}
       actions={
         <>
+          <SaveActions />
           <HeaderAction glyph={FileText} label="Report" onPress={() => navigation.navigate('Report')} />
         </>
       }
