@@ -6,7 +6,14 @@ import { showIf, type InputField } from './inputField';
 
 /** Shown once for each buyer. */
 export const BUYER_FIELDS: InputField[] = [
-  { kind: 'number', label: 'Age', unit: 'count', range: INPUT_RANGES.age, ...bindBuyer('age') },
+  {
+    kind: 'number',
+    label: 'Age',
+    unit: 'count',
+    range: INPUT_RANGES.age,
+    ...bindBuyer('age'),
+    getHint: () => 'Decides how long the loan can run',
+  },
   {
     kind: 'number',
     label: 'Monthly income',

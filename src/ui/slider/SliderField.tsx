@@ -34,7 +34,7 @@ export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldP
           color="secondary"
           numberOfLines={hintLineCount}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          className="pointer-events-none -mb-1 -mt-1.5"
+          className="pointer-events-none -mb-1 -mt-1"
           style={{ minHeight: Math.ceil(TEXT_SIZES.caption.lineHeight * fontScale * hintLineCount) }}
         >
           {hint}

@@ -6,9 +6,11 @@ import { BUYER_FIELDS, HOUSEHOLD_FIELDS } from '../../../components/inputs/buyer
 import { addBuyer, MAX_BUYER_COUNT, removeBuyer } from '../../../domain';
 import { usePlanSelector } from '../../../storage';
 import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { useDialogs } from '../../../ui/overlay/useDialogs';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Text } from '../../../ui/Text';
 import { useInputEditor } from '../useInputEditor';
 import { FieldList } from './FieldList';
 
@@ -45,37 +47,48 @@ export function BuyerFields() {
 
   return (
     <>
-      {buyerCount > 1 && (
-        <View className="-mr-2 mb-1 flex-row items-center">
-          <View className="mr-1 flex-1">
-            <SegmentedControl
-              role="tab"
-              accessibilityLabel="Buyers"
-              options={tabs}
-              value={buyerIndex}
-              onChange={setSelectedIndex}
+      <View className="-mr-2 flex-row items-center">
+        {buyerCount === 1 ? (
+          <>
+            <Text size="label" weight="medium" color="secondary" className="flex-1">
+              One buyer
+            </Text>
+            <Button
+              label="Add a buyer"
+              variant="plain"
+              glyph={UserRoundPlus}
+              isCompact
+              onPress={addAndSelectBuyer}
+              className="-mr-1.5"
             />
-          </View>
-          <IconButton
-            glyph={UserRoundMinus}
-            accessibilityLabel={`Remove buyer ${buyerIndex + 1}`}
-            onPress={removeSelectedBuyer}
-          />
-          {buyerCount < MAX_BUYER_COUNT && (
-            <IconButton glyph={UserRoundPlus} accessibilityLabel="Add a buyer" onPress={addAndSelectBuyer} />
-          )}
-        </View>
-      )}
-      {buyerCount === 1 && (
-        <Button
-          label="Add a buyer"
-          variant="tinted"
-          glyph={UserRoundPlus}
-          isCompact
-          onPress={addAndSelectBuyer}
-          className="mb-1"
-        />
-      )}
+          </>
+        ) : (
+          <>
+            <View className="mr-1 flex-1">
+              <SegmentedControl
+                role="tab"
+                accessibilityLabel="Buyers"
+                options={tabs}
+                value={buyerIndex}
+                onChange={setSelectedIndex}
+              />
+            </View>
+            <IconButton
+              glyph={UserRoundMinus}
+              accessibilityLabel={`Remove buyer ${buyerIndex + 1}`}
+              onPress={removeSelectedBuyer}
+            />
+            {buyerCount < MAX_BUYER_COUNT && (
+              <IconButton
+                glyph={UserRoundPlus}
+                accessibilityLabel="Add a buyer"
+                onPress={addAndSelectBuyer}
+              />
+            )}
+          </>
+        )}
+      </View>
+      <Divider className={buyerCount === 1 ? 'mb-1' : 'mb-1 mt-3'} />
       <FieldList title="the household" fields={HOUSEHOLD_FIELDS} />
       <FieldList key={buyerIndex} title="Buyers" fields={BUYER_FIELDS} buyerIndex={buyerIndex} />
     </>

@@ -64,7 +64,7 @@ export function CashFigures() {
   const requiredWidth = widthsEm.reduce((sum, widthEm) => sum + widthEm, 0) * TEXT_SIZES.body.fontSize;
   const fitScale = Math.min(1, availableWidth / requiredWidth);
   return (
-    <View className="flex-row border-t border-summary-track pt-1" style={{ gap: COLUMN_GAP }}>
+    <View className="mt-1.5 flex-row border-t border-summary-track pt-1" style={{ gap: COLUMN_GAP }}>
       {FIGURES.map((figure, index) => (
         <CashFigure key={figure.label} figure={figure} widthEm={widthsEm[index]} fitScale={fitScale} />
       ))}

@@ -12,8 +12,11 @@ import { SummaryText } from './SummaryText';
 import { useSummaryWidth } from './useSummaryWidth';
 
 /** The loan column is the wider one, because its amount has more digits. */
-export const LOAN_COLUMN_SHARE = 0.56;
+export const LOAN_COLUMN_SHARE = 0.54;
 export const COLUMN_GAP = 12;
+
+/** From this amount, "Total interest" and its figure do not fit the column at 360 pt. */
+const LONG_INTEREST_AMOUNT = 999_999.5;
 
 const LIMIT_LABELS: Record<LoanLimitKind, string> = {
   LTV: 'LTV limit',
@@ -43,7 +46,7 @@ function selectInstalment({ plan }: PlanState): FigureView {
   return {
     label: 'Monthly instalment',
     amount: Math.round(plan.monthlyInstalment),
-    detail: `Interest ${formatNumber(plan.totalInterest)}`,
+    detail: `${plan.totalInterest < LONG_INTEREST_AMOUNT ? 'Total interest' : 'Interest'} ${formatNumber(plan.totalInterest)}`,
   };
 }
 

@@ -96,7 +96,7 @@ function RatioFigure({ label, selectView, explain, columnShare }: RatioFigurePro
 
 export function RatioFigures() {
   return (
-    <View className="flex-row" style={{ gap: COLUMN_GAP }}>
+    <View className="mt-1 flex-row" style={{ gap: COLUMN_GAP }}>
       <RatioFigure
         label="TDSR"
         selectView={selectTdsr}
