@@ -41,7 +41,8 @@ export async function dragFinger(page: Page, from: Point, to: Point, { onMove }:
     const progress = moveIndex / MOVE_COUNT;
     const point = { x: from.x + (to.x - from.x) * progress, y: from.y + (to.y - from.y) * progress };
     await dispatchTouch(page, 'touchMove', point);
-    await onMove?.();
+    // The browser delivers a movement with its next frame, after dispatchTouch has resolved.
+    if (onMove) await waitUntilSettled(page).then(onMove);
   }
   // The pause leaves no velocity, so a scroll ends where the finger does.
   await waitUntilSettled(page);
