@@ -22,6 +22,8 @@ export interface AppOptions {
   controls?: Omit<PreviewControls, 'seed' | 'fontScale'>;
   display?: Display;
   theme?: Theme;
+  /** Default 1, which paints fastest. */
+  deviceScaleFactor?: number;
   /** Console errors that the scenario provokes on purpose. */
   expectedErrors?: RegExp;
 }
@@ -63,13 +65,20 @@ export async function setPreviewControls(page: Page, controls: AppOptions['contr
 /** Opens the app on an emulated phone with its own storage, and rejects if the app reports an error. */
 export async function runApp<Result>(
   preview: Preview,
-  { seed = {}, controls, display = DEFAULT_DISPLAY, theme = 'light', expectedErrors }: AppOptions,
+  {
+    seed = {},
+    controls,
+    display = DEFAULT_DISPLAY,
+    theme = 'light',
+    deviceScaleFactor = 1,
+    expectedErrors,
+  }: AppOptions,
   runScenario: (page: Page) => Promise<Result>,
 ): Promise<Result> {
   const context = await preview.browser.newContext({
     viewport: { width: display.width, height: display.height },
     colorScheme: theme,
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     hasTouch: true,
     isMobile: true,
     locale: 'en-SG',

@@ -17,6 +17,7 @@ export interface ScreenState extends Omit<AppOptions, keyof Variant> {
 export interface Variant {
   display: Display;
   theme: Theme;
+  deviceScaleFactor?: number;
 }
 
 /** Reaches `state` in the first of `variants`, then calls `inspect` in each of them. */
