@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -7,3 +8,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React and the native libraries report misuse only to the console. A test that expects a message spies on it.
+const consoleMessages: string[] = [];
+console.error = console.warn = (...values) => consoleMessages.push(format(...values));
+
+afterEach(() => {
+  expect(consoleMessages.splice(0)).toEqual([]);
+});

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '../Button';
 import { SCREEN_MARGIN } from '../tokens';
 import { useOverlayLayer } from './OverlayContext';
@@ -31,10 +32,13 @@ export function Sheet({ accessibilityLabel, header, children, closeLabel = 'Clos
     transform: [{ translateY: (1 - progress.get()) * maxHeight + dragOffset.get() }],
   }));
   const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      dragOffset.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) dismiss();
+      'worklet';
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(dismiss);
       else dragOffset.set(withTiming(0));
     });
 
