@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColorScheme } from 'react-native';
 import { CompareScreen } from '../features/compare/CompareScreen';
 import { ReportScreen } from '../features/report/ReportScreen';
+import { AboutScreen } from '../features/settings/about/AboutScreen';
+import { PreparedByScreen } from '../features/settings/prepared-by/PreparedByScreen';
+import { RuleGroupScreen } from '../features/settings/rules/RuleGroupScreen';
 import { useKeypad } from '../ui/keypad/KeypadContext';
 import { useColors } from '../ui/useColors';
 import type { RootStackParamList } from './routes';
@@ -34,6 +37,9 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="RuleGroup" component={RuleGroupScreen} />
+        <Stack.Screen name="PreparedBy" component={PreparedByScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Report" component={ReportScreen} options={{ presentation: 'modal' }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { RuleGroupId } from '../components/rules/ruleGroups';
 
 export type TabParamList = {
   Planner: undefined;
@@ -11,6 +12,9 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Report: undefined;
   Compare: undefined;
+  RuleGroup: { groupId: RuleGroupId };
+  PreparedBy: undefined;
+  About: undefined;
 };
 
 declare global {

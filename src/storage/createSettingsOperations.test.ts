@@ -23,6 +23,15 @@ describe('saveRules', () => {
     expect(storage.getSavedState().editedRules.basedOn).toBe('2026-01-01');
   });
 
+  it('applies an update function on top of a pending write', async () => {
+    const storage = await openStorage(createFakeServices());
+
+    void storage.saveRules(EDITED_RULE_SET);
+    await storage.saveRules((ruleSet) => ({ ...ruleSet, msrCap: 0.35 }));
+
+    expect(storage.getSavedState().editedRules.ruleSet).toEqual({ ...EDITED_RULE_SET, msrCap: 0.35 });
+  });
+
   it('rejects an invalid rule set and names the field', async () => {
     const storage = await openStorage(createFakeServices());
 

@@ -14,6 +14,7 @@ interface DateFieldProps {
   /** Inclusive, as is `max`. */
   min?: string;
   max?: string;
+  isEdited?: boolean;
   onChange: (value: string) => void;
 }
 
@@ -24,6 +25,7 @@ export function DateField({
   value,
   min = '1900-01-01',
   max = '2099-12-31',
+  isEdited,
   onChange,
 }: DateFieldProps) {
   const openOverlay = useOpenOverlay();
@@ -45,6 +47,7 @@ export function DateField({
           label={label}
           text={value === null ? 'Choose' : formatDate(value)}
           accessibilityHint="Opens the date picker"
+          isEdited={isEdited}
           onPress={chooseDate}
         />
       </View>

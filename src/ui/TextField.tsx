@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from './tokens';
@@ -7,9 +7,11 @@ import { useColors } from './useColors';
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string | null;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, ...props }: TextFieldProps) {
+export function TextField({ label, error, onBlur, ...props }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const focusBorderClassName = isFocused ? 'border-accent' : 'border-transparent';
@@ -25,7 +27,10 @@ export function TextField({ label, error, ...props }: TextFieldProps) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
         className={`min-h-12 rounded-[14px] border-2 bg-muted px-3 text-primary ${error ? 'border-danger' : focusBorderClassName}`}
         style={{
           fontFamily: FONT_FAMILIES.regular,

@@ -10,7 +10,8 @@ interface ValuePillProps {
   onPress: () => void;
   accessibilityHint: string;
   isActive?: boolean;
-  isInvalid?: boolean;
+  /** Marks a value that differs from its built-in one. */
+  isEdited?: boolean;
   ref?: Ref<View>;
 }
 
@@ -21,10 +22,10 @@ export function ValuePill({
   onPress,
   accessibilityHint,
   isActive = false,
-  isInvalid = false,
+  isEdited = false,
   ref,
 }: ValuePillProps) {
-  const { className, color } = TONES[isInvalid ? 'danger' : 'accent'];
+  const { className, color } = TONES[isEdited ? 'warning' : 'accent'];
   return (
     <View ref={ref} collapsable={false}>
       <Touchable

@@ -75,7 +75,7 @@ export function defineBandSection(options: BandSectionOptions): RuleSection {
       label: `${bandName}s`,
       columnLabels: [limit.columnLabel, 'Rate'],
       restoreBuiltIn: editBands(() => BUILT_IN_RULE_SET[key]),
-      addition: { label: `Add ${bandName}`, isAllowed: canAddBand, edit: editBands(splitLastBand) },
+      addition: { label: 'Add a band', isAllowed: canAddBand, edit: editBands(splitLastBand) },
     },
   };
 }

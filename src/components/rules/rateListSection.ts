@@ -46,7 +46,7 @@ export function defineRateListSection(options: RateListOptions): RuleSection {
       columnLabels: [columnLabel, 'Rate'],
       restoreBuiltIn: editRates(() => getRates(BUILT_IN_RULE_SET)),
       addition: {
-        label: `Add ${rowNoun}`,
+        label: `Add a ${rowNoun}`,
         isAllowed: (ruleSet) => getRates(ruleSet).length < maxRowCount,
         edit: editRates((current) => [...current, getAddedRate(current)]),
       },

@@ -6,9 +6,15 @@ import { ValuePill } from '../ValuePill';
 import { applyKey, clampEntry, isEntryInRange, type KeypadKey } from './entry';
 import { SetKeypadAnchorContext, useKeypad } from './KeypadContext';
 
+interface KeypadPillProps extends NumberInputProps {
+  isEdited?: boolean;
+  /** If set, it receives a final entry outside `range`, which is then neither clamped nor committed. */
+  onOutOfRange?: (value: number) => void;
+}
+
 /** A value that opens the keypad. The first digit replaces the value, which is clamped only when the keypad closes. */
-export function KeypadPill(props: NumberInputProps & { isInvalid?: boolean }) {
-  const { label, value, unit, range, valueText, isInvalid } = props;
+export function KeypadPill(props: KeypadPillProps) {
+  const { label, value, unit, range, valueText, isEdited } = props;
   const { openKeypad, closeKeypad } = useKeypad();
   const setAnchor = use(SetKeypadAnchorContext);
   const pillRef = useRef<View>(null);
@@ -45,8 +51,10 @@ export function KeypadPill(props: NumberInputProps & { isInvalid?: boolean }) {
       setIsEditing(false);
       setEntry(null);
       setAnchor(null);
-      if (typed.entry) latestProps.current.onCommit(clampEntry(typed.entry, range));
-      else latestProps.current.onCancel?.();
+      const { onCommit, onCancel, onOutOfRange } = latestProps.current;
+      if (!typed.entry) onCancel?.();
+      else if (onOutOfRange && !isEntryInRange(typed.entry, range)) onOutOfRange(Number(typed.entry));
+      else onCommit(clampEntry(typed.entry, range));
     }
 
     openKeypad({ label, unit, range, onKey: typeKey, onClose: finishEditing });
@@ -63,7 +71,7 @@ export function KeypadPill(props: NumberInputProps & { isInvalid?: boolean }) {
       text={entry === null ? (valueText ?? formatQuantity(value, unit)) : formatEntry(entry || '–', unit)}
       accessibilityHint="Opens the keypad"
       isActive={isEditing}
-      isInvalid={isInvalid}
+      isEdited={isEdited}
       onPress={startEditing}
     />
   );

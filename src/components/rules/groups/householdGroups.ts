@@ -118,6 +118,6 @@ export const FEE_GROUP: RuleGroup = {
   sources: [
     { topic: 'Legal fees', citation: 'Usual market prices', evidence: 'ESTIMATE' },
     { topic: 'Mortgage duty', citation: 'IRAS (iras.gov.sg), on mortgage duty', evidence: 'OFFICIAL' },
-    { topic: 'GST', citation: 'Industry guides', evidence: 'SECONDARY' },
+    { topic: 'GST', citation: 'The Government (gov.sg), on the rate from 2024', evidence: 'OFFICIAL' },
   ],
 };

@@ -1,0 +1,84 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useRetryableWrite } from '../../../components/useRetryableWrite';
+import { EMPTY_PREPARED_BY, usePreparedBy, useStorage, type PreparedBy } from '../../../storage';
+import { useDialogs } from '../../../ui/overlay/useDialogs';
+import { showToast } from '../../../ui/toast';
+import { DETAIL_FIELDS, parseDetails } from './detailFields';
+
+/**
+ * Valid entries are saved when the user leaves the screen or the app. Leaving asks first if an entry is invalid or
+ * the write failed. Not on each keystroke, because a write rewrites every profile.
+ */
+export function usePreparedByForm() {
+  const navigation = useNavigation();
+  const storage = useStorage();
+  const runWrite = useRetryableWrite();
+  const { askConfirmation } = useDialogs();
+  const storedDetails = usePreparedBy() ?? EMPTY_PREPARED_BY;
+  const [entries, setEntries] = useState(storedDetails);
+  /** The field being typed in, whose error waits until the entry is finished. */
+  const [unfinishedKey, setUnfinishedKey] = useState<keyof PreparedBy | null>(null);
+  const isLeaving = useRef(false);
+  const { details, errors } = parseDetails(entries, storedDetails);
+
+  /** Resolves to false if the write failed. */
+  async function saveDetails(): Promise<boolean> {
+    if (isEqual(details, storedDetails)) return true;
+    const result = await runWrite('Couldn’t save your details', () => storage.savePreparedBy(details));
+    return result !== null;
+  }
+
+  function askToDiscard(message: string) {
+    return askConfirmation({
+      title: 'Discard what isn’t saved?',
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
+  /** Resolves to whether the screen may close. */
+  async function saveBeforeLeaving(): Promise<boolean> {
+    setUnfinishedKey(null);
+    if (!(await saveDetails())) return askToDiscard('Your changes couldn’t be saved.');
+    const invalidLabels = DETAIL_FIELDS.filter(({ key }) => errors[key]).map(({ label }) => label);
+    if (invalidLabels.length > 0) {
+      return askToDiscard(`Still to correct: ${invalidLabels.join(', ')}. Everything else is saved.`);
+    }
+    showToast('success', 'Your details are saved.');
+    return true;
+  }
+
+  async function leaveScreen(action: NavigationAction) {
+    // A second tap during the write would go back twice.
+    if (isLeaving.current) return;
+    isLeaving.current = true;
+    if (await saveBeforeLeaving()) navigation.dispatch(action);
+    isLeaving.current = false;
+  }
+
+  usePreventRemove(!isEqual(entries, storedDetails), ({ data }) => leaveScreen(data.action));
+
+  const saveInBackground = useEffectEvent(saveDetails);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') void saveInBackground();
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return {
+    entries,
+    getError: (key: keyof PreparedBy) => (key === unfinishedKey ? undefined : errors[key]),
+    changeEntry(key: keyof PreparedBy, text: string) {
+      setEntries((current) => ({ ...current, [key]: text }));
+      // An error that is already shown stays until it is corrected.
+      if (!errors[key]) setUnfinishedKey(key);
+    },
+    finishEntry: () => setUnfinishedKey(null),
+  };
+}

@@ -1,0 +1,35 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { View } from 'react-native';
+import type { RuleChange } from '../../../components/rules/listRuleChanges';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import type { RuleEditor } from './useRuleEditor';
+
+interface BuiltInValueProps {
+  change: RuleChange;
+  text: string;
+  editor: RuleEditor;
+}
+
+/** Marks a change with its built-in value. A tap restores that value. */
+export function BuiltInValue({ change, text, editor }: BuiltInValueProps) {
+  const { label, builtInText, restoreBuiltIn } = change;
+  return (
+    <Touchable
+      aria-label={`Restore ${label} to ${builtInText}`}
+      onPress={() => editor.applyEdit('The built-in value', restoreBuiltIn)}
+      className="min-h-11 justify-center"
+    >
+      <View className="flex-row items-center gap-1.5 rounded-xl bg-warning-subtle px-3 py-2">
+        <Text size="label" color="warning" className="flex-1">
+          {text}
+        </Text>
+        <Icon glyph={RotateCcw} size={14} color="accent" />
+        <Text size="label" weight="semibold" color="accent">
+          Restore
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

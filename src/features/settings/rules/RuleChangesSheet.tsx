@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import type { RuleChange } from '../../../components/rules/listRuleChanges';
+import { Sheet } from '../../../ui/overlay/Sheet';
+import { Text } from '../../../ui/Text';
+
+const TITLE = 'Edited rules';
+
+function ValueColumn({ label, text, isCurrent }: { label: string; text: string; isCurrent: boolean }) {
+  const color = isCurrent ? 'warning' : 'secondary';
+  return (
+    <View className={`flex-1 rounded-[14px] px-3 py-2 ${isCurrent ? 'bg-warning-subtle' : 'bg-muted'}`}>
+      <Text size="caption" color={color}>
+        {label}
+      </Text>
+      <Text size="label" weight="semibold" color={isCurrent ? color : 'primary'}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function RuleChangesSheet({ changes }: { changes: RuleChange[] }) {
+  return (
+    <Sheet
+      accessibilityLabel={TITLE}
+      header={
+        <Text role="heading" size="title" weight="bold">
+          {TITLE}
+        </Text>
+      }
+    >
+      {changes.map(({ label, builtInText, currentText }) => (
+        <View key={label} accessible className="gap-1.5">
+          <Text weight="medium">{label}</Text>
+          <View className="flex-row gap-2">
+            <ValueColumn label="Built-in" text={builtInText} isCurrent={false} />
+            <ValueColumn label="Yours" text={currentText} isCurrent />
+          </View>
+        </View>
+      ))}
+    </Sheet>
+  );
+}
