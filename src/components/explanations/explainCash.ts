@@ -27,7 +27,7 @@ export function explainMinCash(source: ExplanationSource): Explanation {
       value: cpfLimitExcess,
       detail: 'The short lease limits the CPF that you may use',
     },
-    { label: 'Price that only cash may pay', value: plan.requiredCash, isTotal: true },
+    { label: 'Least cash towards the price', value: plan.requiredCash, isTotal: true },
   ]);
   const hasBankLoan = plan.loanAmount > 0 && !plan.assessment.purchase.isHdbLoan;
   return {
@@ -42,12 +42,16 @@ export function explainMinCash(source: ExplanationSource): Explanation {
   };
 }
 
-function describeUpfrontStage(stage: Stage): string {
+function describeUpfrontStage(stage: Stage, cpfMinimumBalance: number): string {
   return keepPresent([
     describeDueDate(stage),
-    stage.fromCpf > 0 && `CPF pays ${formatMoney(stage.fromCpf)}`,
+    stage.fromCpf >= 1 && `CPF pays ${formatMoney(stage.fromCpf)}`,
     stage.due.definition.isCpfBlocked && 'cash only',
-    stage.isShort && `short by ${formatMoney(stage.shortfall)}`,
+    stage.due.cashFirst > 0 &&
+      stage.fromCash >= 1 &&
+      stage.cpfBalance > cpfMinimumBalance &&
+      'CPF may pay instead',
+    stage.isShort && `short by ${formatMoney(Math.max(1, stage.shortfall))}`,
   ]).join(' · ');
 }
 
@@ -59,13 +63,11 @@ export function explainCashNow({ plan }: ExplanationSource): Explanation {
     value: plan.cashRequiredNow,
     summary: 'The cash that secures the home and pays its stamp duty.',
     rows: [
-      ...plan.stages
-        .filter(isUpfrontStage)
-        .map((stage) => ({
-          label: stage.label,
-          value: stage.fromCash + stage.shortfall,
-          detail: describeUpfrontStage(stage),
-        })),
+      ...plan.stages.filter(isUpfrontStage).map((stage) => ({
+        label: stage.label,
+        value: stage.fromCash + stage.shortfall,
+        detail: describeUpfrontStage(stage, plan.assessment.cpf.minimumBalance),
+      })),
       { label: 'Total', value: plan.cashRequiredNow, isTotal: true },
     ],
     notes: [

@@ -1,4 +1,4 @@
-import type { AbsdRefund, AbsdRemission, Buyer, Plan, RuleSet } from '../../domain';
+import type { AbsdRefund, AbsdRemission, Buyer, Plan } from '../../domain';
 import { formatCount, formatMoney, formatPercent } from '../../format/number';
 import { RESIDENCY_LABELS } from '../labels';
 import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
@@ -22,8 +22,9 @@ function describeBuyerRate({ residency, hasTreatyAbsdRate, propertiesOwned }: Bu
   return `${RESIDENCY_LABELS[residency]}${treatyText}, ${ORDINALS[propertiesOwned]} property`;
 }
 
-function describeRefund(refund: AbsdRefund, ruleSet: RuleSet): string {
-  const saleText = `sell your first home within ${formatCount(ruleSet.absdRefundMonths, 'month')}`;
+function describeRefund(refund: AbsdRefund, { plan, ruleSet }: ExplanationSource): string {
+  const startText = plan.assessment.purchase.isNew ? 'this one’s completion' : 'buying this one';
+  const saleText = `sell every other home within ${formatCount(ruleSet.absdRefundMonths, 'month')} of ${startText}`;
   const condition =
     refund === 'MARRIED_COUPLE'
       ? `As a married couple with a citizen, you can claim it back if you ${saleText}.`
@@ -47,7 +48,9 @@ export function explainBsd({ plan }: ExplanationSource): Explanation {
   };
 }
 
-export function explainAbsd({ input, plan, ruleSet }: ExplanationSource): Explanation {
+export function explainAbsd(source: ExplanationSource): Explanation {
+  const { input, plan } = source;
+  const { isMarriedCouple, hasCitizen } = plan.assessment.purchase;
   const { buyerRatesPct, ratePct, remission, refund } = plan.assessment.absdTerms;
   const hasSeveralBuyers = input.buyers.length > 1;
   return {
@@ -68,7 +71,12 @@ export function explainAbsd({ input, plan, ruleSet }: ExplanationSource): Explan
     notes: keepPresent([
       remission && REMISSION_NOTES[remission],
       hasSeveralBuyers && ratePct > 0 && 'The highest rate among the buyers applies to the whole home.',
-      refund && describeRefund(refund, ruleSet),
+      refund && describeRefund(refund, source),
+      ratePct > 0 &&
+        isMarriedCouple &&
+        !hasCitizen &&
+        input.buyers.some((buyer) => buyer.hasTreatyAbsdRate) &&
+        'A treaty may also give you the relief that a citizen’s spouse gets. This plan does not count it: ask IRAS.',
     ]),
   };
 }

@@ -22,6 +22,7 @@ export function describeLendingBase({ lendingBase, price }: Plan): string {
 }
 
 function describeServicingLimit({ cap, income, debt }: ServicingTest, debtLabel: string, plan: Plan): string {
+  if (plan.tenureYears === 0) return 'There is no tenure over which to repay';
   const debtText = debt > 0 ? `, less ${formatMoney(debt)} of ${debtLabel}` : '';
   const rateText = formatPercent(plan.assessment.loanTerms.stressRatePct);
   return `${formatPercent(convertFractionToPct(cap))} of ${formatMoney(income)} a month${debtText}, tested at ${rateText} over ${formatCount(plan.tenureYears, 'year')}`;
@@ -70,7 +71,8 @@ function listLoanLimits({ plan, ruleSet }: ExplanationSource): LoanLimit[] {
 }
 
 function describeAge({ input, plan }: ExplanationSource): string {
-  const ageText = formatDecimal(plan.assessment.income.age);
+  // Rounded up, so that an age just above a limit does not read as equal to it.
+  const ageText = formatDecimal(Math.ceil(plan.assessment.income.age * 100 - 1e-7) / 100);
   return input.buyers.length === 1 ? `your age of ${ageText}` : `your income-weighted age of ${ageText}`;
 }
 
@@ -110,15 +112,23 @@ export function describeTenureCut({ input, plan, ruleSet }: ExplanationSource): 
 export function describeIncomeForFullLtv(plan: Plan): string | null {
   const requiredIncome = calculateIncomeForFullLtv(plan);
   if (requiredIncome === null) return null;
-  const extraIncome = Math.ceil(requiredIncome - plan.assessment.income.assessedIncome);
-  return (
-    `Income limits this loan. A counted income of ${formatMoney(requiredIncome)} a month, ` +
-    `${formatMoney(extraIncome)} more than now, would reach the full ${formatMoney(plan.ltvLimit)}.`
-  );
+  const { income, incomeCeiling } = plan.assessment;
+  const extraIncome = Math.ceil(requiredIncome - income.assessedIncome);
+  return keepPresent([
+    `Income limits this loan. A counted income of ${formatMoney(requiredIncome)} a month,`,
+    `${formatMoney(extraIncome)} more than now, would support the full ${formatMoney(plan.ltvLimit)}.`,
+    plan.loanLimitAfterCpf !== null &&
+      plan.loanLimitAfterCpf < plan.ltvLimit &&
+      `HDB would still lend only ${formatMoney(plan.loanLimitAfterCpf)}, after your CPF is used.`,
+    incomeCeiling !== null &&
+      income.grossIncome + extraIncome > incomeCeiling &&
+      `A salary that high is above the ${formatMoney(incomeCeiling)} income ceiling for this purchase.`,
+  ]).join(' ');
 }
 
 export function explainMaxLoan(source: ExplanationSource): Explanation {
   const { plan } = source;
+  const { purchase, cpf } = plan.assessment;
   const limits = listLoanLimits(source);
   const largestAmount = Math.max(1, ...limits.map(({ amount }) => amount));
   return {
@@ -136,6 +146,9 @@ export function explainMaxLoan(source: ExplanationSource): Explanation {
       describeIncomeForFullLtv(plan),
       describeLtvTier(source),
       describeTenureCut(source),
+      !purchase.isHdbLoan &&
+        cpf.leaseFactor < 1 &&
+        'Each bank sets its own limits on a short lease, and may lend less than this.',
       plan.loanAmount < plan.maxLoan &&
         `You chose to borrow ${formatMoney(plan.loanAmount)}, which is ${formatPercent(plan.ltvPct, 1)} of ${describeLendingBase(plan)}.`,
     ]),

@@ -36,10 +36,34 @@ describe('explainMaxLoan', () => {
     );
   });
 
-  it('gives the income that would reach the full LTV', () => {
+  it('gives the income that would support the full LTV', () => {
     expect(explainMaxLoan(buildPlanSource({ buyers: [{ monthlyIncome: 6_000 }] })).notes).toContain(
-      'Income limits this loan. A counted income of S$7,198 a month, S$1,198 more than now, would reach the full S$750,000.',
+      'Income limits this loan. A counted income of S$7,198 a month, S$1,198 more than now, would support the full S$750,000.',
     );
+  });
+});
+
+describe('the income for full LTV', () => {
+  const HDB_LOAN = { property: { type: 'HDB', price: 600_000 }, loan: { source: 'HDB' } };
+
+  it('says when HDB would still lend less after CPF', () => {
+    const source = buildPlanSource({
+      ...HDB_LOAN,
+      buyers: [{ monthlyIncome: 4_000 }],
+      funds: { cpfOA: 250_000 },
+    });
+
+    expect(explainMaxLoan(source).notes[0]).toMatch(/HDB would still lend only S\$384,100/);
+  });
+
+  it('says when it is above the income ceiling', () => {
+    const source = buildPlanSource({
+      ...HDB_LOAN,
+      buyers: [{ monthlyIncome: 7_000 }],
+      property: { type: 'HDB', price: 750_000 },
+    });
+
+    expect(explainMaxLoan(source).notes[0]).toMatch(/above the S\$8,000 income ceiling/);
   });
 });
 
@@ -89,7 +113,7 @@ describe('the cash explanations', () => {
     expect(listValues(explainMinCash(buildPlanSource({ property: { valuation: 900_000 } })))).toEqual([
       ['Minimum cash downpayment', 45_000],
       ['Price above the valuation', 100_000],
-      ['Price that only cash may pay', 145_000],
+      ['Least cash towards the price', 145_000],
     ]);
   });
 

@@ -13,11 +13,14 @@ function isBankLoan({ plan }: FieldContext): boolean {
 }
 
 function listStageOptions({ plan }: FieldContext): FieldOption[] {
-  return plan.stages.map((stage) => ({
-    value: stage.id,
-    label: stage.label,
-    detail: describeDueDate(stage),
-  }));
+  return plan.stages.map((stage, index) => {
+    const isSecondOfDay = stage.dueDayOffset === plan.stages[index - 1]?.dueDayOffset;
+    return {
+      value: stage.id,
+      label: stage.label,
+      detail: `${describeDueDate(stage)}${isSecondOfDay ? ', after signing' : ''}`,
+    };
+  });
 }
 
 export const FUNDS_FIELDS: InputField[] = [
@@ -165,7 +168,7 @@ export const FUNDS_FIELDS: InputField[] = [
     }) =>
       cpf.withdrawal < input.funds.cpfWithdrawal
         ? `Cut to your OA balance of ${formatMoney(cpf.withdrawal)}`
-        : 'OA savings that you take as cash first',
+        : 'Only what CPF says that you can withdraw',
   },
   {
     kind: 'number',

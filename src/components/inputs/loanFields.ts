@@ -12,11 +12,14 @@ function describeAmount({ input, plan }: FieldContext): string {
 
 function describeTenure({ input, plan, ruleSet }: FieldContext): string {
   const { fullLtvTenureYears, longTenureReason } = plan.assessment.loanTerms;
+  const ltvText = formatPercent(plan.ltvLimitPct, 1);
   if (plan.tenureYears === 0) return `No loan: ${describeTenureLimit(plan, ruleSet)}`;
   if (plan.tenureYears < input.loan.tenureYears) {
-    return `Cut to ${formatCount(plan.tenureYears, 'year')}: ${describeTenureLimit(plan, ruleSet)}`;
+    const cutText = `Cut to ${formatCount(plan.tenureYears, 'year')}`;
+    return longTenureReason === null
+      ? `${cutText}: ${describeTenureLimit(plan, ruleSet)}`
+      : `${cutText}, with the LTV lowered to ${ltvText}`;
   }
-  const ltvText = formatPercent(plan.ltvLimitPct, 1);
   if (longTenureReason === null)
     return `Borrow up to ${ltvText} within ${formatCount(fullLtvTenureYears, 'year')}`;
   if (fullLtvTenureYears < INPUT_RANGES.tenureYears.min)

@@ -9,11 +9,11 @@ const DEPOSIT_HINTS: Record<Property['depositTerms'], string> = {
   OPTION_1_EXERCISE_9: 'For any 10% deposit that is all cash',
 };
 
-function describeMaxPrice({ plan, getMaxPrice }: FieldContext): string {
+function describeMaxPrice({ input, plan, getMaxPrice }: FieldContext): string {
   const maxPrice = getMaxPrice();
   if (plan.affordabilityStatus === 'NOT_ELIGIBLE') return 'You are not eligible at any price';
   if (maxPrice === null) return 'Your funds fall short at any price';
-  return plan.lendingBase === plan.dutyBase
+  return plan.assessment.purchase.isNew || input.property.valuation === null
     ? `You can afford up to ${formatMoney(maxPrice)}`
     : `Up to ${formatMoney(maxPrice)} if the valuation moves too`;
 }
@@ -29,7 +29,7 @@ function describeLease({ input, plan, ruleSet }: FieldContext): string {
   const { leaseFactor } = plan.assessment.cpf;
   if (input.property.remainingLeaseYears === null) return 'Taken as long or freehold until you set it';
   if (leaseFactor === 1) return `Lasts until the youngest buyer is ${ruleSet.leaseCoverageAge}`;
-  if (leaseFactor === 0) return 'Too short for CPF or an HDB loan';
+  if (leaseFactor === 0) return 'Too short for CPF, HDB and most banks';
   return `Limits CPF to ${formatPercent(leaseFactor * 100, 1)} of the home’s value`;
 }
 
@@ -55,6 +55,15 @@ export const PROPERTY_FIELDS: InputField[] = [
       { value: 'NEW', label: 'New' },
     ],
     ...bindGroup('property', 'saleType'),
+    getHint: ({
+      input,
+      plan: {
+        assessment: { purchase },
+      },
+    }) =>
+      input.property.type === 'EC' && !purchase.isNew && purchase.members.length < input.buyers.length
+        ? 'A foreigner may buy only a fully privatised EC'
+        : '',
   },
   {
     kind: 'number',

@@ -9,7 +9,7 @@ import type { RuleSet } from '../rules/ruleSet';
 import type { CashPosition } from '../schedule/payStages';
 import { getStageTable, resolveStageId } from '../schedule/stageTables';
 import { determineAbsdTerms, type AbsdTerms } from '../stamp-duty/absd';
-import { listEligibilityIssues, type EligibilityIssue } from './eligibility';
+import { findIncomeCeiling, listEligibilityIssues, type EligibilityIssue } from './eligibility';
 
 /** The part of a plan that does not depend on the price or valuation. */
 export interface Assessment {
@@ -26,6 +26,7 @@ export interface Assessment {
   msrTest: ServicingTest | null;
   msrLimit: number | null;
   legalFees: number;
+  incomeCeiling: number | null;
   eligibilityIssues: EligibilityIssue[];
 }
 
@@ -73,6 +74,7 @@ export function assessBuyers(input: PlanInput, ruleSet: RuleSet): Assessment {
     msrTest,
     msrLimit: msrTest && calculateServicingLimit(msrTest, annuityFactor),
     legalFees: input.costs.legalFees ?? (purchase.isHdbLoan ? ruleSet.hdbLegalFees : ruleSet.bankLegalFees),
+    incomeCeiling: findIncomeCeiling(input.buyers.length, purchase, ruleSet),
     eligibilityIssues: listEligibilityIssues(input, purchase, income.grossIncome, ruleSet),
   };
 }

@@ -11,7 +11,9 @@ export type EligibilityIssue =
   | { kind: 'SINGLE_BELOW_MIN_AGE'; minAge: number }
   | { kind: 'INCOME_ABOVE_CEILING'; income: number; ceiling: number };
 
-function findIncomeCeiling(buyerCount: number, purchase: Purchase, ruleSet: RuleSet): number {
+/** null unless the purchase is a new subsidised home or uses an HDB loan. */
+export function findIncomeCeiling(buyerCount: number, purchase: Purchase, ruleSet: RuleSet): number | null {
+  if (!purchase.isSubsidised || !(purchase.isNew || purchase.isHdbLoan)) return null;
   if (!purchase.isFlat) return ruleSet.ecIncomeCeiling;
   if (purchase.isSingle) return ruleSet.singleIncomeCeiling;
   return buyerCount >= ruleSet.extendedFamilyMinBuyers
@@ -40,7 +42,7 @@ export function listEligibilityIssues(
   }
 
   const ceiling = findIncomeCeiling(buyers.length, purchase, ruleSet);
-  if ((isNew || isHdbLoan) && grossIncome > ceiling) {
+  if (ceiling !== null && grossIncome > ceiling) {
     issues.push({ kind: 'INCOME_ABOVE_CEILING', income: grossIncome, ceiling });
   }
   return issues;
