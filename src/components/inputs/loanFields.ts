@@ -79,6 +79,6 @@ export const LOAN_FIELDS: InputField[] = [
     isEssential: true,
     ...bindGroup('loan', 'ratePct'),
     getHint: ({ plan }) =>
-      `A year; your income is tested at ${formatPercent(plan.assessment.loanTerms.stressRatePct)}`,
+      `Yearly; lenders test your income at ${formatPercent(plan.assessment.loanTerms.stressRatePct)}`,
   },
 ];

@@ -11,7 +11,7 @@ import { ExplainedFigure, type Explain } from './ExplainedFigure';
 import { SummaryText } from './SummaryText';
 import { useSummaryWidth } from './useSummaryWidth';
 
-const COLUMN_GAP = 6;
+const COLUMN_GAP = 8;
 /** Columns keep the width of this amount at least, so that ordinary figures do not move them. */
 const MIN_COLUMN_AMOUNT = 99_999;
 

@@ -15,8 +15,8 @@ import { useSummaryWidth } from './useSummaryWidth';
 export const LOAN_COLUMN_SHARE = 0.54;
 export const COLUMN_GAP = 12;
 
-/** From this amount, "Total interest" and its figure do not fit the column at 360 pt. */
-const LONG_INTEREST_AMOUNT = 999_999.5;
+/** The mean advance width of a detail line's characters. */
+const DETAIL_CHARACTER_WIDTH_EM = 0.54;
 
 const LIMIT_LABELS: Record<LoanLimitKind, string> = {
   LTV: 'LTV limit',
@@ -46,7 +46,7 @@ function selectInstalment({ plan }: PlanState): FigureView {
   return {
     label: 'Monthly instalment',
     amount: Math.round(plan.monthlyInstalment),
-    detail: `${plan.totalInterest < LONG_INTEREST_AMOUNT ? 'Total interest' : 'Interest'} ${formatNumber(plan.totalInterest)}`,
+    detail: `Total interest ${formatNumber(plan.totalInterest)}`,
   };
 }
 
@@ -61,6 +61,10 @@ function LoanFigure({ selectView, explain, columnShare, isFolded }: LoanFigurePr
   const { label, amount, detail } = usePlanView(selectView);
   const columnWidth = (useSummaryWidth() - COLUMN_GAP) * columnShare;
   const fitScale = Math.min(1, columnWidth / (estimateMoneyWidthEm(amount) * TEXT_SIZES.display.fontSize));
+  const detailFontSize = Math.min(
+    TEXT_SIZES.caption.fontSize,
+    columnWidth / (detail.length * DETAIL_CHARACTER_WIDTH_EM),
+  );
   return (
     <ExplainedFigure
       accessibilityLabel={`${label}, ${formatMoney(amount)}, ${detail}`}
@@ -77,7 +81,11 @@ function LoanFigure({ selectView, explain, columnShare, isFolded }: LoanFigurePr
         fitScale={fitScale}
         maxFontSizeMultiplier={1}
       />
-      {!isFolded && <SummaryText maxFontSizeMultiplier={1}>{detail}</SummaryText>}
+      {!isFolded && (
+        <SummaryText maxFontSizeMultiplier={1} style={{ fontSize: detailFontSize }}>
+          {detail}
+        </SummaryText>
+      )}
     </ExplainedFigure>
   );
 }
