@@ -31,3 +31,5 @@ export * from './schedule/shortfallCause';
 export * from './schedule/stage';
 export * from './schedule/stageTotals';
 export type { AbsdRefund, AbsdRemission } from './stamp-duty/absd';
+export * from './suggestions/listSuggestions';
+export type { SuggestionKind } from './suggestions/proposals';

@@ -6,6 +6,7 @@ import { ReportScreen } from '../features/report/ReportScreen';
 import { AboutScreen } from '../features/settings/about/AboutScreen';
 import { PreparedByScreen } from '../features/settings/prepared-by/PreparedByScreen';
 import { RuleGroupScreen } from '../features/settings/rules/RuleGroupScreen';
+import { SaleWorksheetScreen } from '../features/sale-worksheet/SaleWorksheetScreen';
 import { useKeypad } from '../ui/keypad/KeypadContext';
 import { useColors } from '../ui/useColors';
 import type { RootStackParamList } from './routes';
@@ -40,6 +41,7 @@ export function RootNavigator() {
         <Stack.Screen name="RuleGroup" component={RuleGroupScreen} />
         <Stack.Screen name="PreparedBy" component={PreparedByScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="SaleWorksheet" component={SaleWorksheetScreen} />
         <Stack.Screen name="Report" component={ReportScreen} options={{ presentation: 'modal' }} />
       </Stack.Navigator>
     </NavigationContainer>

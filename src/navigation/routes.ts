@@ -15,6 +15,7 @@ export type RootStackParamList = {
   RuleGroup: { groupId: RuleGroupId };
   PreparedBy: undefined;
   About: undefined;
+  SaleWorksheet: undefined;
 };
 
 declare global {

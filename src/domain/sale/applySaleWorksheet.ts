@@ -44,3 +44,10 @@ export function applySaleWorksheet(
     saleWorksheet: { ...worksheet, deductedFromCash: deficit },
   };
 }
+
+/** Reverses `applySaleWorksheet`. Sale proceeds and a CPF refund that differ from the worksheet's result are kept. */
+export function revertSaleWorksheet(worksheet: SaleWorksheet, input: PlanInput, ruleSet: RuleSet): PlanInput {
+  const cash = clampToRange(getCashBeforeDeficit(worksheet, input), INPUT_RANGES.cashAmount);
+  const isApplied = getSaleWorksheetStatus(worksheet, input, ruleSet) === 'APPLIED';
+  return updateGroup(input, 'funds', isApplied ? { cash, saleProceeds: 0, cpfRefundFromSale: 0 } : { cash });
+}

@@ -11,6 +11,7 @@ import { LOAN_FIELDS } from '../../components/inputs/loanFields';
 import { PROPERTY_FIELDS } from '../../components/inputs/propertyFields';
 import { SaveActions } from '../../components/profile-actions/SaveActions';
 import { RuleDateFooter } from '../../components/RuleDateFooter';
+import { SaleWorksheetLink } from '../../components/sale/SaleWorksheetLink';
 import { useProfileName } from '../../storage';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { KeypadScrollView } from '../../ui/keypad/KeypadScrollView';
@@ -54,7 +55,9 @@ export function PlannerScreen() {
           <FieldList title="Loan" fields={LOAN_FIELDS} />
         </InputGroup>
         <InputGroup title="Funds" glyph={Wallet} summarise={summariseFunds}>
-          <FieldList title="Funds" fields={FUNDS_FIELDS} />
+          <FieldList title="Funds" fields={FUNDS_FIELDS}>
+            <SaleWorksheetLink onPress={() => navigation.navigate('SaleWorksheet')} />
+          </FieldList>
         </InputGroup>
         <InputGroup title="Costs" glyph={ReceiptText} summarise={summariseCosts}>
           <FieldList title="Costs" fields={COST_FIELDS} />

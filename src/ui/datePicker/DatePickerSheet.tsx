@@ -75,7 +75,7 @@ export function DatePickerSheet({ label, value, today, range, onChange }: DatePi
       <View role="radiogroup" aria-label={`Choose the ${step}`} style={{ height: GRID_HEIGHT }}>
         {step === 'year' && (
           <YearGrid
-            initialYear={Number(year ?? today.slice(0, 4))}
+            currentYear={Number(today.slice(0, 4))}
             value={year ?? null}
             range={range}
             onSelect={selectYear}

@@ -7,14 +7,20 @@ import { Text } from '../Text';
 import { PeriodGrid, type PeriodChoice } from './PeriodGrid';
 
 const PAGE_YEAR_COUNT = 20;
-/** The first page holds this many years after `initialYear`. */
-const LATER_YEAR_COUNT = 3;
+/** Pages are aligned so that the one with the current year ends this many years after it. */
+const FUTURE_YEAR_COUNT = 3;
 
-export function YearGrid({ initialYear, ...choice }: PeriodChoice & { initialYear: number }) {
+interface YearGridProps extends PeriodChoice {
+  currentYear: number;
+}
+
+export function YearGrid({ currentYear, ...choice }: YearGridProps) {
   const minYear = Number(choice.range.min.slice(0, 4));
   const maxYear = Number(choice.range.max.slice(0, 4));
+  const anchorYear = Math.min(currentYear + FUTURE_YEAR_COUNT, maxYear);
+  const pageOffset = Math.floor((anchorYear - Number(choice.value ?? anchorYear)) / PAGE_YEAR_COUNT);
   const [firstYear, setFirstYear] = useState(
-    Math.max(minYear, Math.min(initialYear + LATER_YEAR_COUNT, maxYear) - PAGE_YEAR_COUNT + 1),
+    Math.max(minYear, anchorYear + 1 - (pageOffset + 1) * PAGE_YEAR_COUNT),
   );
   const lastYear = firstYear + PAGE_YEAR_COUNT - 1;
   const years = Array.from({ length: PAGE_YEAR_COUNT }, (_, index) => String(firstYear + index));

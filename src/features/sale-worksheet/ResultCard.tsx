@@ -1,0 +1,46 @@
+import { useWindowDimensions, View } from 'react-native';
+import type { SaleProceeds } from '../../domain';
+import { formatMoney } from '../../format/number';
+import { estimateMoneyWidthEm, Money } from '../../ui/Money';
+import { Text } from '../../ui/Text';
+import { CARD_PADDING, MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN, TEXT_SIZES } from '../../ui/tokens';
+
+const COLUMN_GAP = 12;
+
+function ResultFigure({ label, amount, isDeficit }: { label: string; amount: number; isDeficit?: boolean }) {
+  const columnWidth = (useWindowDimensions().width - 2 * (SCREEN_MARGIN + CARD_PADDING) - COLUMN_GAP) / 2;
+  return (
+    <View accessible role="group" aria-label={`${label}, ${formatMoney(amount)}`} className="flex-1">
+      <Text
+        size="caption"
+        color={isDeficit ? 'summary-danger' : 'summary-secondary'}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {label}
+      </Text>
+      <Money
+        amount={amount}
+        size="display"
+        weight="bold"
+        color={isDeficit ? 'summary-danger' : 'summary-primary'}
+        signColor={isDeficit ? 'summary-danger' : 'summary-secondary'}
+        fitScale={Math.min(1, columnWidth / (estimateMoneyWidthEm(amount) * TEXT_SIZES.display.fontSize))}
+        maxFontSizeMultiplier={1}
+      />
+    </View>
+  );
+}
+
+/** Pinned. Its height depends on no figure, so that a slider never moves under a finger. */
+export function ResultCard({ proceeds: { netCash, deficit, cpfRefund } }: { proceeds: SaleProceeds }) {
+  return (
+    <View className="mx-4 mb-3 flex-row rounded-card bg-summary px-4 pb-3 pt-3.5" style={{ gap: COLUMN_GAP }}>
+      {deficit > 0 ? (
+        <ResultFigure label="Deficit" amount={deficit} isDeficit />
+      ) : (
+        <ResultFigure label="Net cash" amount={netCash} />
+      )}
+      <ResultFigure label="CPF refund" amount={cpfRefund} />
+    </View>
+  );
+}
