@@ -1,4 +1,11 @@
-import type { AffordabilityStatus, ChargeKind, PlanInput, Property, Residency } from '../domain';
+import type {
+  AffordabilityStatus,
+  ChargeKind,
+  LoanLimitKind,
+  PlanInput,
+  Property,
+  Residency,
+} from '../domain';
 
 export const STATUS_LABELS: Record<AffordabilityStatus, string> = {
   AFFORDABLE: 'Affordable',
@@ -19,6 +26,13 @@ export const CHARGE_LABELS: Record<ChargeKind, string> = {
   MORTGAGE_DUTY: 'Mortgage duty',
   AGENT_FEE: 'Agent fee with GST',
   OTHER_COSTS: 'Other costs',
+};
+
+export const LOAN_CAP_REASONS: Record<LoanLimitKind, string> = {
+  LTV: 'the most that the home’s value allows (LTV)',
+  TDSR: 'the most that your income and debts allow (TDSR)',
+  MSR: 'the most that your income allows (MSR)',
+  AFTER_CPF: 'the most that HDB lends after your CPF is used',
 };
 
 const PROPERTY_LABELS: Record<Property['type'], Record<Property['saleType'], string>> = {

@@ -32,4 +32,6 @@ export * from './schedule/stage';
 export * from './schedule/stageTotals';
 export type { AbsdRefund, AbsdRemission } from './stamp-duty/absd';
 export * from './suggestions/listSuggestions';
+export { calculateOutcome, type Outcome } from './suggestions/outcome';
+export * from './suggestions/planAboveMaxPrice';
 export type { SuggestionKind } from './suggestions/proposals';

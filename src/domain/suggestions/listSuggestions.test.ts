@@ -49,7 +49,7 @@ describe('the suggestions to receive funds earlier', () => {
   });
 
   it('offers the stage with the highest price when the plan is already affordable', () => {
-    const funds = { cash: 80_000, saleProceeds: 500_000 };
+    const funds = { cash: 80_000, saleProceeds: 200_000 };
 
     expect(findSuggestion('EARLIER_SALE', { funds }).input.funds.saleStageId).toBe('STAMP_DUTY');
   });

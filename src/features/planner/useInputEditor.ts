@@ -1,5 +1,6 @@
 import { useRef } from 'react';
-import type { LoanLimitKind, PlanInput } from '../../domain';
+import { LOAN_CAP_REASONS } from '../../components/labels';
+import type { PlanInput } from '../../domain';
 import { formatMoney } from '../../format/number';
 import { useServices } from '../../services/ServicesContext';
 import { useStorage, type PlanState } from '../../storage';
@@ -7,13 +8,6 @@ import { useKeypad } from '../../ui/keypad/KeypadContext';
 import { showToast } from '../../ui/toast';
 
 type InputUpdate = (state: PlanState) => PlanInput;
-
-const CAP_REASONS: Record<LoanLimitKind, string> = {
-  LTV: 'the most that the home’s value allows (LTV)',
-  TDSR: 'the most that your income and debts allow (TDSR)',
-  MSR: 'the most that your income allows (MSR)',
-  AFTER_CPF: 'the most that HDB lends after your CPF is used',
-};
 
 /**
  * Edits the draft's input. Each step of a drag or keypad entry applies to the state from before it began, so that
@@ -46,7 +40,10 @@ export function useInputEditor() {
     const { plan } = storage.getPlanState();
     if (requestedLoan > plan.maxLoan || (plan.isLoanCapped && !previousState.plan.isLoanCapped)) {
       haptics.playWarning();
-      showToast('info', `Loan capped at ${formatMoney(plan.maxLoan)}, ${CAP_REASONS[plan.bindingLimit]}.`);
+      showToast(
+        'info',
+        `Loan capped at ${formatMoney(plan.maxLoan)}, ${LOAN_CAP_REASONS[plan.bindingLimit]}.`,
+      );
     }
   }
 

@@ -116,7 +116,7 @@ describe('the sale worksheet', () => {
     await openKeypad('Outstanding loan');
     await typeKeys('5');
 
-    await pressButton('Delete');
+    await pressButton('Delete digit');
     await pressButton('Done');
 
     expect(getPill('Outstanding loan')).toHaveTextContent('S$200,000');

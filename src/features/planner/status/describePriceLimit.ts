@@ -1,0 +1,59 @@
+import { keepPresent } from '../../../components/explanations/explanation';
+import { LOAN_CAP_REASONS } from '../../../components/labels';
+import { describeShortfall } from '../../../components/schedule/describeShortfall';
+import { describeDueDate } from '../../../components/stageText';
+import {
+  calculatePlanAboveMaxPrice,
+  determineShortfallCause,
+  isUpfrontStage,
+  type Outcome,
+  type Plan,
+  type RuleSet,
+  type Stage,
+} from '../../../domain';
+import { formatMoney } from '../../../format/number';
+
+function isLoanBelowMaximum({ loanAmount, maxLoan }: Plan): boolean {
+  return loanAmount < maxLoan;
+}
+
+/** A loan pays no stage that is due on signing, and no part that only cash may pay. */
+function canLargerLoanHelp(stage: Stage, plan: Plan): boolean {
+  return !isUpfrontStage(stage) && !determineShortfallCause(stage, plan).isCashOnly;
+}
+
+function describeConstraint(stage: Stage, plan: Plan): string {
+  const { isCashOnly, lateFunds } = determineShortfallCause(stage, plan);
+  if (lateFunds.length > 0) return 'when your money arrives';
+  if (isCashOnly) return 'your cash';
+  if (canLargerLoanHelp(stage, plan)) {
+    if (isLoanBelowMaximum(plan)) return 'the loan amount you set';
+    if (plan.tenureYears > 0 && (plan.bindingLimit === 'TDSR' || plan.bindingLimit === 'MSR'))
+      return 'your income';
+  }
+  return plan.assessment.purchase.members.length > 0 ? 'your cash and CPF' : 'your cash';
+}
+
+function describeLoan(plan: Plan): string {
+  if (plan.tenureYears === 0) return 'No lender offers a loan on these terms.';
+  const reason = isLoanBelowMaximum(plan) ? 'the amount you set' : LOAN_CAP_REASONS[plan.bindingLimit];
+  return `The loan stops at ${formatMoney(plan.loanAmount)}, ${reason}.`;
+}
+
+/** What holds the highest price of an eligible purchase where it is. */
+export function describePriceLimit(current: Outcome, ruleSet: RuleSet): { title: string; message: string } {
+  const plan = calculatePlanAboveMaxPrice(current, ruleSet);
+  const stage = plan?.stages.find(({ isShort }) => isShort);
+  if (!plan || !stage) {
+    return { title: 'The top of the price range', message: 'The Planner goes no higher than this.' };
+  }
+  const stageText = `${stage.label} (${describeDueDate(stage).toLowerCase()})`;
+  return {
+    title: `Limited by ${describeConstraint(stage, plan)}`,
+    message: keepPresent([
+      `${current.maxPrice === null ? 'Even at' : 'At'} ${formatMoney(plan.price)}, you fall short at ${stageText}.`,
+      describeShortfall(stage, plan)?.message ?? null,
+      canLargerLoanHelp(stage, plan) && describeLoan(plan),
+    ]).join(' '),
+  };
+}
