@@ -1,7 +1,10 @@
-import { getProfileNameKey, type Profile } from '../domain';
+import { getProfileNameKey } from '../domain';
 
 /** The profiles whose name contains every word of `query`, ignoring case. */
-export function filterProfiles(profiles: readonly Profile[], query: string): readonly Profile[] {
+export function filterProfiles<Item extends { name: string }>(
+  profiles: readonly Item[],
+  query: string,
+): readonly Item[] {
   const words = getProfileNameKey(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return profiles;
   return profiles.filter(({ name }) => {

@@ -6,7 +6,7 @@ export { createDraftFromProfile, type Draft } from './formats/draft';
 export { EMPTY_PREPARED_BY, MAX_PREPARED_BY_LENGTH, type PreparedBy } from './formats/preparedBy';
 export * from './hooks';
 export { openStorage, type Storage } from './openStorage';
-export type { PlanState } from './planState';
+export { createPlanState, type PlanState } from './planState';
 export { findNameError, type NameErrorCode } from './profileName';
 export { MAX_PROFILE_COUNT, type SkippedProfile } from './savedState';
 export { StorageContext, useStorage } from './StorageContext';
