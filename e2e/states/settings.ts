@@ -78,8 +78,8 @@ export const SETTINGS_STATES: ScreenState[] = [
     name: 'settings-edit-keypad',
     isTransient: true,
     steps: async (page) => {
-      await tapSetting(page, 'Buyer’s stamp duty');
-      await typeValue(page, 'BSD band 5 limit', '35');
+      await tapSetting(page, 'Bank loan limits');
+      await typeValue(page, 'Min. cash with 2+ other loans (long tenure)', '30');
     },
   },
   {
@@ -87,7 +87,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     isTransient: true,
     steps: async (page) => {
       await tapSetting(page, 'Bank loan limits');
-      await enterValue(page, 'LTV with no loan', '98');
+      await enterValue(page, 'LTV with no other loan', '98');
     },
   },
   {

@@ -16,6 +16,13 @@ export interface RuleChange {
   restoreBuiltIn: RuleSetEdit;
 }
 
+const ROW_SEPARATOR = '; ';
+
+/** Splits the text of a change into one line for each table row. */
+export function splitChangeText(text: string): string[] {
+  return text.split(ROW_SEPARATOR);
+}
+
 function describeRow({ label, rules }: RuleRow): string {
   const [firstText, ...otherTexts] = rules.map(formatRuleValue);
   if (label === null) return `Up to ${firstText}: ${otherTexts.join(', ')}`;
@@ -30,8 +37,8 @@ function listSectionChanges({ listRows, table }: RuleSection, ruleSet: RuleSet):
     return [
       {
         label: table.label,
-        builtInText: builtInRows.map(describeRow).join('; '),
-        currentText: currentRows.map(describeRow).join('; '),
+        builtInText: builtInRows.map(describeRow).join(ROW_SEPARATOR),
+        currentText: currentRows.map(describeRow).join(ROW_SEPARATOR),
         restoreBuiltIn: table.restoreBuiltIn,
       },
     ];

@@ -15,8 +15,8 @@ interface LtvSectionOptions {
 }
 
 function describeLoanCount(loanCount: number, isLastTier: boolean): string {
-  if (isLastTier) return `${loanCount} or more loans`;
-  return loanCount === 0 ? 'No loan' : formatCount(loanCount, 'loan');
+  if (isLastTier) return `${loanCount}+ other loans`;
+  return loanCount === 0 ? 'No other loan' : formatCount(loanCount, 'other loan');
 }
 
 function editTier(tierIndex: number, patch: Partial<LtvTier>): RuleSetEdit {
@@ -49,7 +49,7 @@ export function defineLtvSection(options: LtvSectionOptions): RuleSection {
     listRows: ({ ltvTiers }) => ltvTiers.map(createRow),
     table: {
       label: `LTV and minimum cash${labelSuffix}`,
-      columnLabels: ['Housing loans', 'LTV', 'Min. cash'],
+      columnLabels: ['Buyer has', 'LTV', 'Min. cash'],
       restoreBuiltIn: (ruleSet) => ({ ...ruleSet, ltvTiers: BUILT_IN_RULE_SET.ltvTiers }),
     },
   };

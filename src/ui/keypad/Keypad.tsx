@@ -86,7 +86,7 @@ export function Keypad({ session, onDone, onFrameChange }: KeypadProps) {
       >
         <View className="mb-0.5 flex-row items-center gap-3 pl-1">
           <View className="flex-1">
-            <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Text weight="semibold" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {label}
             </Text>
             <Text size="caption" color="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>

@@ -73,7 +73,7 @@ function defineAbsdSection(residency: Residency): RuleSection {
 }
 
 export const ABSD_GROUP: RuleGroup = {
-  title: 'Additional duty',
+  title: 'Additional stamp duty',
   summarise: ({ absdRates }) => `ABSD ${formatRateSpan(absdRates.map(({ ratePct }) => ratePct))}`,
   description:
     'Additional buyer’s stamp duty (ABSD) is charged at the highest rate among the buyers, unless a remission applies.',
@@ -115,7 +115,12 @@ export const SSD_GROUP: RuleGroup = {
   description:
     'Seller’s stamp duty (SSD) is charged on a home that is sold soon after it was bought. The sale worksheet uses these rates.',
   sections: [
-    defineFixedSection('When the rates changed', [bindDate('ssdChangeDate', { label: 'SSD change date' })]),
+    defineFixedSection('When the rates changed', [
+      bindDate('ssdChangeDate', {
+        label: 'SSD change date',
+        hint: 'Compared with the day the home was bought',
+      }),
+    ]),
     defineSsdSection('ssdRatesPct', 'Bought on or after that date', 'SSD'),
     defineSsdSection('earlierSsdRatesPct', 'Bought before that date', 'Earlier SSD'),
   ],

@@ -20,7 +20,7 @@ export const LTV_GROUP: RuleGroup = {
   sections: [
     defineLtvSection({
       title: 'Standard tenure',
-      note: 'By the housing loans that a buyer already has.',
+      note: 'Only housing loans count.',
       labelSuffix: '',
       ltvKey: 'maxLtv',
       minCashKey: 'minCashPct',
@@ -88,8 +88,7 @@ export const TENURE_GROUP: RuleGroup = {
   title: 'Tenure and age',
   summarise: ({ bankMaxTenure, hdbMaxTenure }) =>
     `Full LTV to ${bankMaxTenure} years · flats ${hdbMaxTenure}`,
-  description:
-    'A bank loan that passes a full-LTV limit drops to the long-tenure tier. An HDB loan can’t pass one at all.',
+  description: 'Past a full-LTV limit, a bank lends at its lower, long-tenure loan-to-value (LTV) limit.',
   sections: [
     defineFixedSection('Full-LTV limits', [
       bindNumber('bankMaxTenure', 'years', years, { label: 'Full-LTV tenure', hint: 'Private home or EC' }),

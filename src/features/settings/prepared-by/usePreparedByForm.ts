@@ -63,10 +63,13 @@ export function usePreparedByForm() {
 
   usePreventRemove(!isEqual(entries, storedDetails), ({ data }) => leaveScreen(data.action));
 
-  const saveInBackground = useEffectEvent(saveDetails);
+  const saveInBackground = useEffectEvent(() => {
+    // After a failure the entries stay in the form, and leaving the screen tries again and reports it.
+    if (!isEqual(details, storedDetails)) storage.savePreparedBy(details).catch(() => {});
+  });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') void saveInBackground();
+      if (state !== 'active') saveInBackground();
     });
     return () => subscription.remove();
   }, []);

@@ -9,11 +9,13 @@ import type { RuleEditor } from './useRuleEditor';
 interface BuiltInValueProps {
   change: RuleChange;
   text: string;
+  /** Lines below `text`, for a whole table. */
+  detail?: string;
   editor: RuleEditor;
 }
 
 /** Marks a change with its built-in value. A tap restores that value. */
-export function BuiltInValue({ change, text, editor }: BuiltInValueProps) {
+export function BuiltInValue({ change, text, detail, editor }: BuiltInValueProps) {
   const { label, builtInText, restoreBuiltIn } = change;
   return (
     <Touchable
@@ -21,14 +23,21 @@ export function BuiltInValue({ change, text, editor }: BuiltInValueProps) {
       onPress={() => editor.applyEdit('The built-in value', restoreBuiltIn)}
       className="min-h-11 justify-center"
     >
-      <View className="flex-row items-center gap-1.5 rounded-xl bg-warning-subtle px-3 py-2">
-        <Text size="label" color="warning" className="flex-1">
-          {text}
-        </Text>
-        <Icon glyph={RotateCcw} size={14} color="accent" />
-        <Text size="label" weight="semibold" color="accent">
-          Restore
-        </Text>
+      <View className="gap-1 rounded-xl bg-warning-subtle px-3 py-2">
+        <View className="flex-row items-center gap-1.5">
+          <Text size="label" weight="medium" color="warning" className="flex-1">
+            {text}
+          </Text>
+          <Icon glyph={RotateCcw} size={14} color="accent" />
+          <Text size="label" weight="semibold" color="accent">
+            Restore
+          </Text>
+        </View>
+        {detail !== undefined && (
+          <Text size="label" color="warning">
+            {detail}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -83,7 +83,7 @@ export function RuleRowView({ row: { label, hint, rules, removal }, table, chang
         />
       )}
       {editor.refusal !== null && (
-        <View role="alert" className="py-1">
+        <View accessible role="alert" aria-live="polite" className="py-1">
           <Notice tone="danger" message={editor.refusal} />
         </View>
       )}

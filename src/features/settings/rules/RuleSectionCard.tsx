@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { listRuleChanges } from '../../../components/rules/listRuleChanges';
+import { listRuleChanges, splitChangeText } from '../../../components/rules/listRuleChanges';
 import type { RuleSection, RuleTable } from '../../../components/rules/rule';
 import { useRuleSet } from '../../../storage';
 import { Button } from '../../../ui/Button';
@@ -58,7 +58,12 @@ export function RuleSectionCard({ section }: { section: RuleSection }) {
       )}
       {tableChange && (
         <View className="pb-3">
-          <BuiltInValue change={tableChange} text={`Built-in\n${tableChange.builtInText}`} editor={editor} />
+          <BuiltInValue
+            change={tableChange}
+            text="Built-in table"
+            detail={splitChangeText(tableChange.builtInText).join('\n')}
+            editor={editor}
+          />
         </View>
       )}
     </Card>

@@ -1,6 +1,4 @@
 import { useRetryableWrite } from '../../../components/useRetryableWrite';
-import { BUILT_IN_RULE_SET } from '../../../domain';
-import { formatDate } from '../../../format/date';
 import { useStorage } from '../../../storage';
 import { useDialogs } from '../../../ui/overlay/useDialogs';
 import { showToast } from '../../../ui/toast';
@@ -14,7 +12,7 @@ export function useResetRules() {
   return async function resetRules() {
     const isConfirmed = await askConfirmation({
       title: 'Reset to built-in rules?',
-      message: `Your rule edits will be deleted, and every profile will use the built-in rules from ${formatDate(BUILT_IN_RULE_SET.effectiveFrom)}. The profiles’ own inputs won’t change.`,
+      message: 'Your rule edits will be deleted. Every profile keeps its inputs and is worked out again.',
       confirmLabel: 'Reset',
       isDestructive: true,
     });
