@@ -17,6 +17,10 @@ export function showToast(type: keyof typeof TOAST_DURATION_MS, message: string)
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastCard({ glyph, color, message }: { glyph: IconGlyph; color: ColorToken; message?: string }) {
   if (!message) return null;
   return (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { openTab, pressButton, pressByRole } from '../../../test/userActions';
 import { DISCLAIMER } from '../../components/disclaimer';
@@ -30,8 +30,10 @@ describe('the rule status', () => {
   it('counts the edited values of each group', async () => {
     await openSettings({ ruleSet: EDITED_RULE_SET });
 
-    expect(screen.getByRole('button', { name: /^Income tests/ })).toHaveTextContent(/2 edited/);
-    expect(screen.getByRole('button', { name: /^HDB loan/ })).not.toHaveTextContent(/edited/);
+    expect(
+      within(screen.getByRole('button', { name: /^Income tests/ })).getByLabelText('2 edited'),
+    ).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/^\d+ edited$/)).toHaveLength(1);
   });
 
   it('lists each change beside its built-in value', async () => {

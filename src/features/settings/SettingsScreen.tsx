@@ -30,7 +30,7 @@ function CurrencyRow() {
       <View className="flex-1">
         <Text weight="medium">Currency</Text>
         <Text size="label" color="secondary">
-          Singapore dollars, without cents
+          Singapore dollars
         </Text>
       </View>
       <Text size="heading" weight="semibold" color="secondary">

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { hideToast } from '../toast';
 import { Keypad } from './Keypad';
 import { KeypadControlsContext, KeypadLayoutContext, type KeypadSession } from './KeypadContext';
 
@@ -19,6 +20,8 @@ export function KeypadProvider({ children }: { children: ReactNode }) {
 
   function openKeypad(nextSession: KeypadSession) {
     Keyboard.dismiss();
+    // A toast would cover a row of keys.
+    hideToast();
     replaceSession(nextSession);
   }
 

@@ -118,7 +118,7 @@ export const SSD_GROUP: RuleGroup = {
     defineFixedSection('When the rates changed', [
       bindDate('ssdChangeDate', {
         label: 'SSD change date',
-        hint: 'Compared with the day the home was bought',
+        hint: 'Compared with the purchase date',
       }),
     ]),
     defineSsdSection('ssdRatesPct', 'Bought on or after that date', 'SSD'),

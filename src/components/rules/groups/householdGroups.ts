@@ -8,7 +8,7 @@ const { percentage, years, age, amount, fee, monthlyIncome, buyerCount } = RULE_
 
 export const CPF_GROUP: RuleGroup = {
   title: 'CPF',
-  summarise: () => 'Retirement sums, OA rates, leases',
+  summarise: () => 'Sums, rates and leases',
   description: 'These rules decide how much of the CPF Ordinary Account (OA) can go to the home.',
   sections: [
     defineFixedSection('Retirement', [

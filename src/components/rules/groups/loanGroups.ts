@@ -1,5 +1,5 @@
 import { convertFractionToPct, RULE_RANGES } from '../../../domain';
-import { formatPercent } from '../../../format/number';
+import { formatCount, formatPercent } from '../../../format/number';
 import { bindFraction, bindNumber, defineFixedSection } from '../fixedSection';
 import { defineLtvSection } from '../ltvSection';
 import type { RuleGroup } from '../rule';
@@ -86,8 +86,7 @@ export const INCOME_TEST_GROUP: RuleGroup = {
 
 export const TENURE_GROUP: RuleGroup = {
   title: 'Tenure and age',
-  summarise: ({ bankMaxTenure, hdbMaxTenure }) =>
-    `Full LTV to ${bankMaxTenure} years · flats ${hdbMaxTenure}`,
+  summarise: ({ bankMaxTenure }) => `Full LTV up to ${formatCount(bankMaxTenure, 'year')}`,
   description: 'Past a full-LTV limit, a bank lends at its lower, long-tenure loan-to-value (LTV) limit.',
   sections: [
     defineFixedSection('Full-LTV limits', [

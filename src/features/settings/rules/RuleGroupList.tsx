@@ -4,12 +4,14 @@ import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
+import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Tag from 'lucide-react-native/icons/tag';
 import { Fragment } from 'react';
+import { View } from 'react-native';
 import { listRuleChanges } from '../../../components/rules/listRuleChanges';
 import { RULE_GROUPS, type RuleGroupId } from '../../../components/rules/ruleGroups';
 import { useRuleSet } from '../../../storage';
@@ -47,7 +49,11 @@ function RuleGroupRow({ groupId }: { groupId: RuleGroupId }) {
       title={title}
       subtitle={summarise(ruleSet)}
       accessory={
-        changeCount > 0 && <Chip tone="warning" label={`${changeCount} edited`} maxFontSizeMultiplier={1} />
+        changeCount > 0 && (
+          <View role="img" aria-label={`${changeCount} edited`}>
+            <Chip tone="warning" glyph={Pencil} label={String(changeCount)} />
+          </View>
+        )
       }
       onPress={() => navigation.navigate('RuleGroup', { groupId })}
     />
