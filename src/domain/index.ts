@@ -1,4 +1,5 @@
 export * from './cpf/cpfPosition';
+export * from './cpf/splitInstalment';
 export * from './loan/amortisation';
 export type { Drawdown } from './loan/drawdowns';
 export { calculateInstalment, MONTHS_PER_YEAR } from './loan/instalment';

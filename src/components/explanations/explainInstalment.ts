@@ -1,5 +1,6 @@
 import { splitInstalment } from '../../domain';
 import { formatCount, formatMoney, formatPercent } from '../../format/number';
+import { describeCpfCap } from './describeCpfCap';
 import { describeTenureCut } from './explainMaxLoan';
 import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
 
@@ -16,20 +17,19 @@ export function explainInstalment(source: ExplanationSource): Explanation {
     };
   }
 
-  const { fromCpf, fromCash } = splitInstalment(plan.monthlyInstalment, cpf);
+  const split = splitInstalment(plan.monthlyInstalment, plan);
   return {
     ...heading,
     summary: `Repays ${formatMoney(plan.loanAmount)} over ${formatCount(plan.tenureYears, 'year')} at ${formatPercent(plan.ratePct)} a year.`,
     rows: [
       {
         label: 'From CPF',
-        value: fromCpf,
+        value: split.fromCpf,
         detail:
-          cpf.leaseFactor === 0
-            ? 'The lease is too short for CPF'
-            : `Out of ${formatMoney(cpf.netContribution)} a month free in the Ordinary Account`,
+          describeCpfCap(split) ??
+          `Out of ${formatMoney(cpf.netContribution)} a month free in the Ordinary Account`,
       },
-      { label: 'From cash', value: fromCash },
+      { label: 'From cash', value: split.fromCash },
       {
         label: 'Total interest',
         value: plan.totalInterest,

@@ -29,6 +29,11 @@ export function InstalmentCard({ instalments }: { instalments: Instalments }) {
           <Money amount={payment.amount} size="display" weight="bold" />
         </View>
         <FundingBar funding={payment.funding} />
+        {payment.notes.map((note) => (
+          <Text key={note} size="label" color="secondary">
+            {note}
+          </Text>
+        ))}
       </View>
       <Divider />
       <View className="flex-row gap-2">

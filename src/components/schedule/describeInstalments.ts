@@ -9,6 +9,8 @@ import {
   type Repayment,
 } from '../../domain';
 import { formatCount, formatMoney, formatNumber, formatPercent } from '../../format/number';
+import { describeCpfCap } from '../explanations/describeCpfCap';
+import { keepPresent } from '../explanations/explanation';
 import { describeDueDate } from '../stageText';
 import type { Payment } from './describePayments';
 import type { Table, TableRow } from './table';
@@ -71,18 +73,21 @@ function describeRateRises({ peakInstalment, rateRises }: Repayment, plan: Plan)
 function describeMonthlyPayment(repayment: Repayment, paymentCount: number, plan: Plan): Payment {
   const { firstPaymentMonth, steps, peakInstalment } = repayment;
   const [firstStep, secondStep] = steps;
-  const { cpf, purchase } = plan.assessment;
+  const { purchase } = plan.assessment;
+  const split = splitInstalment(peakInstalment, plan);
   return {
     title: 'Monthly instalments',
     subtitle: `From ${purchase.isNew ? 'about ' : ''}month ${firstPaymentMonth} · ${formatCount(paymentCount, 'payment')}`,
     amount: peakInstalment,
     parts: [],
-    funding: splitInstalment(peakInstalment, cpf),
+    funding: split,
     shortfall: null,
-    notes:
+    notes: keepPresent([
       firstStep && secondStep
-        ? [`They start at ${formatMoney(firstStep.instalment)} and rise to this as the loan is paid out.`]
-        : [],
+        ? `They start at ${formatMoney(firstStep.instalment)} and rise to this as the loan is paid out.`
+        : null,
+      describeCpfCap(split),
+    ]),
   };
 }
 

@@ -82,9 +82,3 @@ export function determineCpfPosition(
     leaseFactor: calculateLeaseFactor(purchase.remainingLeaseYears, buyers, ruleSet),
   };
 }
-
-/** The monthly CPF inflow pays first, then cash. At a lease factor of 0, cash pays alone. */
-export function splitInstalment(instalment: number, cpf: CpfPosition): { fromCpf: number; fromCash: number } {
-  const fromCpf = cpf.leaseFactor === 0 ? 0 : Math.min(instalment, cpf.netContribution);
-  return { fromCpf, fromCash: instalment - fromCpf };
-}
