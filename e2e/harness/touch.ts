@@ -72,6 +72,10 @@ export async function longPressElement(locator: Locator): Promise<void> {
   const page = locator.page();
   await dispatchTouch(page, 'touchStart', await getCenter(locator));
   await page.waitForTimeout(LONG_PRESS_MS);
+  // Unlike a phone, Chromium follows the release with a click on whatever has opened under the finger.
+  await page.evaluate(() =>
+    document.addEventListener('touchend', (event) => event.preventDefault(), { once: true }),
+  );
   await dispatchTouch(page, 'touchEnd');
   await waitUntilSettled(page);
 }

@@ -8,7 +8,7 @@ const PROFILE_LIMIT = formatNumber(MAX_PROFILE_COUNT);
 export function describeStorageFailure(failure: StorageFailure): string {
   switch (failure.code) {
     case 'WRITE_FAILED':
-      return 'Your phone’s storage couldn’t be written to. Nothing has been lost.';
+      return 'Your phone couldn’t store this change. Nothing has been lost.';
     case 'DISK_FULL':
       return 'Your phone’s storage is full. Nothing has been lost. Free some space and try again.';
     case 'NAME_EMPTY':

@@ -15,8 +15,8 @@ export function DiscardDialog({ profileName, canSave, onChoose }: DiscardDialogP
   const subject = profileName === null ? 'The new profile in Planner' : `“${profileName}”`;
   return (
     <Dialog
-      title="Discard unsaved changes?"
-      message={`${subject} has changes that you haven’t saved.`}
+      title="Discard changes?"
+      message={`${subject} has unsaved changes.`}
       actions={
         <View className="grow gap-2">
           {canSave && <Button label="Save first" onPress={() => onChoose('SAVE')} />}

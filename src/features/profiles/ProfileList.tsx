@@ -16,7 +16,7 @@ const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBo
 function GestureHint() {
   return (
     <Text size="caption" color="secondary" className="px-4 pt-3 text-center">
-      Swipe left or hold a profile to rename, duplicate or delete it.
+      Swipe left to rename, duplicate or delete.
     </Text>
   );
 }
@@ -39,7 +39,8 @@ export function ProfileList({ profiles, emptyState, onCommand }: ProfileListProp
 
   function runCommand(command: ProfileCommand, profile: Profile) {
     setSwipedProfileId(null);
-    onCommand(command, profile);
+    // A tap while a row shows its actions only hides them.
+    if (command !== 'open' || swipedProfileId === null) onCommand(command, profile);
   }
 
   return (

@@ -47,7 +47,7 @@ export function ProfileRow({
         overshootRight={false}
         rightThreshold={REVEAL_THRESHOLD}
         onSwipeableWillOpen={() => onSwipeChange(profile.id, true)}
-        onSwipeableWillClose={() => onSwipeChange(profile.id, false)}
+        onSwipeableClose={() => onSwipeChange(profile.id, false)}
         renderRightActions={() => (
           <SwipeActions isRevealed={isSwiped} onChoose={(actionName) => onCommand(actionName, profile)} />
         )}

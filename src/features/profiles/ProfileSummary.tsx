@@ -46,30 +46,32 @@ export function ProfileSummary({ profile, isOpen, onCommand }: ProfileSummaryPro
     >
       <IconTile glyph={property.type === 'HDB' ? Building2 : Building} />
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
-          {name}
-        </Text>
-        <View className="flex-row flex-wrap gap-x-1.5">
-          {isOpen && (
-            <Text size="label" weight="semibold" color="accent">
-              Open now
+        <View className="flex-row gap-3">
+          <Text weight="semibold" numberOfLines={2} className="flex-1">
+            {name}
+          </Text>
+          <Money amount={property.price} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />
+        </View>
+        <View className="flex-row items-baseline gap-2">
+          <View className="flex-1 flex-row flex-wrap gap-x-1.5">
+            {isOpen && (
+              <Text size="label" weight="semibold" color="accent">
+                Open now
+              </Text>
+            )}
+            <Text size="label" color="secondary">
+              {updatedDate}
             </Text>
-          )}
-          <Text size="label" color="secondary">
-            {updatedDate}
+          </View>
+          <Text
+            size="caption"
+            weight="medium"
+            color={STATUS_TONES[affordabilityStatus]}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {statusLabel}
           </Text>
         </View>
-      </View>
-      <View className="items-end">
-        <Money amount={property.price} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />
-        <Text
-          size="caption"
-          weight="medium"
-          color={STATUS_TONES[affordabilityStatus]}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {statusLabel}
-        </Text>
       </View>
     </Touchable>
   );

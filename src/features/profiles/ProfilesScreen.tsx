@@ -28,12 +28,16 @@ export function ProfilesScreen() {
       glyph={SearchX}
       tone="neutral"
       title="No match"
-      message={`No profile has “${query.trim()}” in its name.`}
+      message={`No name contains “${query.trim()}”.`}
     >
       <Button label="Show all profiles" variant="tinted" onPress={() => setQuery('')} />
     </EmptyState>
   ) : (
-    <EmptyState glyph={UsersRound} message="No saved profiles yet — save one from Planner.">
+    <EmptyState
+      glyph={UsersRound}
+      title="Keep each plan here"
+      message="No saved profiles yet — save one from Planner."
+    >
       <Button label="Go to Planner" onPress={showPlanner} />
     </EmptyState>
   );

@@ -6,7 +6,6 @@ import { showToast } from '../../ui/toast';
 export function useSkippedProfilesToast() {
   const skippedCount = useSkippedProfiles().length;
   useEffect(() => {
-    if (skippedCount > 0)
-      showToast('error', `${formatCount(skippedCount, 'profile')} couldn’t be opened. Profiles says why.`);
+    if (skippedCount > 0) showToast('error', `${formatCount(skippedCount, 'profile')} couldn’t be opened.`);
   }, [skippedCount]);
 }

@@ -21,10 +21,11 @@ interface DialogProps {
 
 /** A centred dialog that stays above the system keyboard. Pass it to `openOverlay`. */
 export function Dialog({ title, message, children, actions }: DialogProps) {
-  const { progress } = useOverlayLayer();
+  const { progress, isCovered } = useOverlayLayer();
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    // A covered dialog keeps its state, but its edges must not show around the one above it.
+    opacity: isCovered ? 0 : progress.get(),
     transform: [{ scale: 0.95 + 0.05 * progress.get() }],
   }));
   return (

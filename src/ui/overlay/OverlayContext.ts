@@ -17,6 +17,8 @@ export function useOpenOverlay(): OpenOverlay {
 interface OverlayLayer {
   progress: SharedValue<number>;
   dismiss: () => void;
+  /** A later overlay is open above this one. */
+  isCovered: boolean;
 }
 
 export const OverlayLayerContext = createContext<OverlayLayer | null>(null);

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '../tokens';
 import { useBackButton } from '../useBackButton';
 import { useTransitionProgress } from '../useTransitionProgress';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OpenOverlayContext, OverlayLayerContext, type OpenOverlay } from './OverlayContext';
 
 interface Overlay {
@@ -33,7 +34,10 @@ function OverlayLayer({
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={dismiss} className="flex-1 bg-scrim" />
       </Animated.View>
-      <OverlayLayerContext value={{ progress, dismiss }}>{content}</OverlayLayerContext>
+      <OverlayLayerContext value={{ progress, dismiss, isCovered: isOpen && !isTopmost }}>
+        {content}
+      </OverlayLayerContext>
+      <DoubleTapGuard />
     </View>
   );
 }

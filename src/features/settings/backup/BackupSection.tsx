@@ -1,4 +1,4 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { ActivityIndicator } from 'react-native';
 import { formatCount } from '../../../format/number';
@@ -32,7 +32,7 @@ export function BackupSection() {
       />
       <Divider className="ml-16" />
       <ListRow
-        glyph={ArchiveRestore}
+        glyph={Download}
         title="Restore from a backup"
         subtitle="Asks before replacing anything"
         accessory={busyAction === 'RESTORE' && spinner}

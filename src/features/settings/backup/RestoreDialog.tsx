@@ -6,22 +6,27 @@ import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/overlay/Dialog';
 import { Text } from '../../../ui/Text';
 import { TONES, type Tone } from '../../../ui/tones';
-import { listAdditions, listReplacements } from './describeRestore';
+import { listAdditions, listReplacements, type RestoreChange } from './describeRestore';
 
 export type RestoreChoice = 'ADD' | 'ADD_AND_REPLACE' | 'CANCEL';
 
-function ChangeList({ title, tone, lines }: { title: string; tone: Tone; lines: string[] }) {
-  if (lines.length === 0) return null;
+function ChangeList({ title, tone, changes }: { title: string; tone: Tone; changes: RestoreChange[] }) {
+  if (changes.length === 0) return null;
   const { className, color } = TONES[tone];
   return (
-    <View className={`gap-0.5 rounded-[14px] p-3 ${className}`}>
+    <View className={`gap-1.5 rounded-[14px] p-3 ${className}`}>
       <Text size="label" weight="semibold" color={color}>
         {title}
       </Text>
-      {lines.map((line) => (
-        <Text key={line} size="label">
-          {line}
-        </Text>
+      {changes.map(({ label, detail }) => (
+        <View key={label}>
+          <Text weight="medium">{label}</Text>
+          {detail !== undefined && (
+            <Text size="label" color="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -67,8 +72,8 @@ export function RestoreDialog({ createdAt, preview, onChoose }: RestoreDialogPro
         </View>
       }
     >
-      <ChangeList title="Will be added" tone="success" lines={additions} />
-      <ChangeList title="Would replace yours" tone="warning" lines={replacements} />
+      <ChangeList title="Would replace yours" tone="warning" changes={replacements} />
+      <ChangeList title="Will be added" tone="success" changes={additions} />
     </Dialog>
   );
 }

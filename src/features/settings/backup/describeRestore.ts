@@ -2,34 +2,45 @@ import type { Profile } from '../../../domain';
 import { formatCount, formatNumber } from '../../../format/number';
 import type { RestorePreview, RestoreResult } from '../../../storage';
 
-const MAX_LISTED_NAME_COUNT = 3;
-
 const RULES_LABEL = 'Edited rules';
 const PREPARED_BY_LABEL = '“Prepared by” details';
 
-function describeProfiles(profiles: Profile[]): string {
+/** More for a replacement, where the user must know what would be lost. */
+const MAX_LISTED_NAME_COUNTS = { ADD: 3, REPLACE: 20 };
+
+export interface RestoreChange {
+  label: string;
+  detail?: string;
+}
+
+function listNames(profiles: Profile[], maxCount: number): string {
   const names = profiles
-    .slice(0, MAX_LISTED_NAME_COUNT)
+    .slice(0, maxCount)
     .map(({ name }) => name)
     .join(', ');
-  const otherCount = profiles.length - MAX_LISTED_NAME_COUNT;
-  const others = otherCount > 0 ? ` and ${formatNumber(otherCount)} more` : '';
-  return `${formatCount(profiles.length, 'profile')}: ${names}${others}`;
+  return profiles.length > maxCount ? `${names} and ${formatNumber(profiles.length - maxCount)} more` : names;
 }
 
-function listChanges(preview: RestorePreview, profiles: Profile[], effect: 'ADD' | 'REPLACE'): string[] {
+function listChanges(
+  preview: RestorePreview,
+  profiles: Profile[],
+  effect: 'ADD' | 'REPLACE',
+): RestoreChange[] {
   return [
-    profiles.length > 0 && describeProfiles(profiles),
-    preview.rulesEffect === effect && RULES_LABEL,
-    preview.preparedByEffect === effect && PREPARED_BY_LABEL,
-  ].filter((line) => line !== false);
+    profiles.length > 0 && {
+      label: formatCount(profiles.length, 'profile'),
+      detail: listNames(profiles, MAX_LISTED_NAME_COUNTS[effect]),
+    },
+    preview.rulesEffect === effect && { label: RULES_LABEL },
+    preview.preparedByEffect === effect && { label: PREPARED_BY_LABEL },
+  ].filter((change) => change !== false);
 }
 
-export function listAdditions(preview: RestorePreview): string[] {
+export function listAdditions(preview: RestorePreview): RestoreChange[] {
   return listChanges(preview, preview.addedProfiles, 'ADD');
 }
 
-export function listReplacements(preview: RestorePreview): string[] {
+export function listReplacements(preview: RestorePreview): RestoreChange[] {
   return listChanges(preview, preview.replacingProfiles, 'REPLACE');
 }
 
