@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useReportCleanup } from './features/report/useReportCleanup';
 import { ErrorBoundary } from './features/startup/ErrorBoundary';
 import { StartupGate } from './features/startup/StartupGate';
 import { useDraftLifecycle } from './features/startup/useDraftLifecycle';
@@ -15,6 +16,7 @@ import { ToastHost } from './ui/toast';
 function Screens() {
   useDraftLifecycle();
   useSkippedProfilesToast();
+  useReportCleanup();
   return (
     <>
       <ErrorBoundary>

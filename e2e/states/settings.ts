@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { RULE_GROUPS } from '../../src/components/rules/ruleGroups';
 import { BUILT_IN_RULE_SET, type RuleSet } from '../../src/domain';
+import { SAMPLE_PREPARED_BY } from '../../test/samplePreparedBy';
 import { openTab, tapButton } from '../harness/controls';
 import { enterValue, typeValue } from '../harness/keypad';
 import type { ScreenState } from '../harness/screenState';
@@ -21,14 +22,6 @@ const EDITED_RULE_SET: RuleSet = {
   ],
 };
 const EDITED = { ruleSet: EDITED_RULE_SET };
-
-const PREPARED_BY = {
-  name: 'Agent A',
-  agency: 'Example Realty',
-  ceaNumber: 'R012345A',
-  phone: '+65 8000 0000',
-  email: 'agent@example.com',
-};
 
 function openSettings(page: Page) {
   return openTab(page, 'Settings');
@@ -56,7 +49,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'settings-home-edited', seed: EDITED, steps: openSettings },
   {
     name: 'settings-home-end',
-    seed: { ...EDITED, preparedBy: PREPARED_BY },
+    seed: { ...EDITED, preparedBy: SAMPLE_PREPARED_BY },
     steps: async (page) => {
       await openSettings(page);
       await scrollIntoView(page.getByRole('button', { name: /^About/ }));
@@ -101,7 +94,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'settings-prepared-by-empty', steps: (page) => tapSetting(page, 'Prepared by') },
   {
     name: 'settings-prepared-by-filled',
-    seed: { preparedBy: PREPARED_BY },
+    seed: { preparedBy: SAMPLE_PREPARED_BY },
     steps: (page) => tapSetting(page, 'Prepared by'),
   },
   { name: 'settings-prepared-by-errors', steps: enterInvalidDetails },

@@ -13,6 +13,7 @@ it('prints an A4 page, with margins as an option on iOS only', async () => {
     html: '<p>Report</p>',
     width: 595,
     height: 842,
+    textZoom: 100,
     margins,
   });
 });

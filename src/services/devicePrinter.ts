@@ -15,6 +15,8 @@ export const devicePrinter: Printer = {
     const { uri } = await printToFileAsync({
       html,
       ...A4_PAGE_SIZE,
+      // Android's WebView otherwise follows the system font size, which would change the page layout.
+      textZoom: 100,
       ...(marginSource === 'PRINTER' && { margins }),
     });
     return uri;

@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
             disabled={option.isDisabled}
             onPress={() => selectOption(option.value)}
             className="min-h-11 grow basis-0 p-[3px]"
-            style={{ flexGrow: Math.max(option.label.length, 8) }}
+            style={{ flexGrow: Math.max(option.label.length, 9) }}
           >
             <View
               className={`grow items-center justify-center rounded-[11px] ${isSelected ? 'bg-raised' : 'bg-transparent'}`}

@@ -43,23 +43,20 @@ function Row({ row: { label, value, detail, barFraction, badge, isTotal } }: { r
   );
 }
 
-export function ExplanationSheet({
-  explanation: { title, value, summary, rows, notes },
-}: {
-  explanation: Explanation;
-}) {
+export function ExplanationHeading({ explanation: { title, value } }: { explanation: Explanation }) {
   return (
-    <Sheet
-      accessibilityLabel={title}
-      header={
-        <>
-          <Text role="heading" size="label" color="secondary">
-            {title}
-          </Text>
-          <Figure value={value} size="display" />
-        </>
-      }
-    >
+    <>
+      <Text role="heading" size="label" color="secondary">
+        {title}
+      </Text>
+      <Figure value={value} size="display" />
+    </>
+  );
+}
+
+export function ExplanationBody({ explanation: { summary, rows, notes } }: { explanation: Explanation }) {
+  return (
+    <>
       <Text color="secondary">{summary}</Text>
       {rows.map((row, index) => (
         <Row key={index} row={row} />
@@ -73,6 +70,14 @@ export function ExplanationSheet({
           ))}
         </View>
       )}
+    </>
+  );
+}
+
+export function ExplanationSheet({ explanation }: { explanation: Explanation }) {
+  return (
+    <Sheet accessibilityLabel={explanation.title} header={<ExplanationHeading explanation={explanation} />}>
+      <ExplanationBody explanation={explanation} />
     </Sheet>
   );
 }

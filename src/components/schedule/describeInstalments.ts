@@ -13,7 +13,7 @@ import { describeCpfCap } from '../explanations/describeCpfCap';
 import { keepPresent } from '../explanations/explanation';
 import { describeDueDate } from '../stageText';
 import type { Payment } from './describePayments';
-import type { Table, TableRow } from './table';
+import type { Table, TableRow, TitledTable } from './table';
 
 export interface Instalments {
   /** The highest instalment and its split, as an entry of the timeline. */
@@ -21,8 +21,8 @@ export interface Instalments {
   /** Introduces `payment.amount`: "Every month for 25 years at 2.6%". */
   headline: string;
   /** null unless the loan is paid out in several drawdowns. */
-  steps: { table: Table; note: string } | null;
-  rateRiseTable: Table;
+  steps: TitledTable | null;
+  rateRises: TitledTable;
   years: AmortisationYear[];
   /** One row for each of `years`. */
   yearTable: Table;
@@ -38,7 +38,7 @@ export function describeRepaymentPeriod(
   return { label, cells: [principal, interest, balance].map(formatNumber) };
 }
 
-function describeSteps({ steps }: Repayment, plan: Plan): Instalments['steps'] {
+function describeSteps({ steps }: Repayment, plan: Plan): TitledTable | null {
   if (steps.length === 1) return null;
   const rows = steps.map(({ drawdown: { stage, amount }, instalment }) => ({
     label: stage.label,
@@ -46,6 +46,7 @@ function describeSteps({ steps }: Repayment, plan: Plan): Instalments['steps'] {
     cells: [formatNumber(amount), formatNumber(instalment)],
   }));
   return {
+    title: 'As the home is built',
     table: {
       labelHeading: 'Stage',
       labelWidthEm: 9,
@@ -105,7 +106,7 @@ export function describeInstalments(plan: Plan): Instalments | null {
       ? `Highest monthly instalment, at ${rateText}`
       : `Every month for ${formatCount(plan.tenureYears, 'year')} at ${rateText}`,
     steps,
-    rateRiseTable: describeRateRises(repayment, plan),
+    rateRises: { title: 'If rates rise', table: describeRateRises(repayment, plan) },
     years,
     yearTable: {
       labelHeading: 'Year',

@@ -1,7 +1,14 @@
-import { calculateReimbursableDuty, sumStages, type Plan, type Stage, type StageId } from '../../domain';
+import {
+  calculateReimbursableDuty,
+  getClosingBalances,
+  sumStages,
+  type Plan,
+  type Stage,
+  type StageId,
+} from '../../domain';
 import { formatMoney, formatPercent } from '../../format/number';
 import { keepPresent } from '../explanations/explanation';
-import type { Funding } from '../FundingBar';
+import type { Funding } from '../funding';
 import { CHARGE_LABELS } from '../labels';
 import { describeDueDate } from '../stageText';
 import { describeShortfall, type Warning } from './describeShortfall';
@@ -79,6 +86,12 @@ export function describeStages(plan: Plan): Payment[] {
   return plan.stages.map((stage) => describeStage(stage, plan));
 }
 
+function describeClosingBalances(plan: Plan): string {
+  const { cash, cpf } = getClosingBalances(plan);
+  const cpfText = plan.assessment.purchase.members.length > 0 ? ` and ${formatMoney(cpf)} in CPF` : '';
+  return `That leaves you ${formatMoney(cash)} in cash${cpfText}.`;
+}
+
 export function describeTotalPayment(plan: Plan): Payment {
   const totals = sumStages(plan.stages);
   return {
@@ -91,7 +104,7 @@ export function describeTotalPayment(plan: Plan): Payment {
     ],
     funding: totals,
     shortfall: null,
-    notes: [],
+    notes: plan.totalShortfall === 0 ? [describeClosingBalances(plan)] : [],
   };
 }
 

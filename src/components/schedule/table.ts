@@ -21,6 +21,12 @@ export interface Table {
   groups: TableGroup[];
 }
 
+export interface TitledTable {
+  title: string;
+  table: Table;
+  note?: string;
+}
+
 export function listTableRows({ groups }: Table): TableRow[] {
   return groups.flatMap(({ rows }) => rows);
 }

@@ -32,15 +32,15 @@ function NoLoan({ planState }: { planState: PlanState }) {
 }
 
 function LoanRepayment({ plan, instalments }: { plan: Plan; instalments: Instalments }) {
-  const { steps, years, yearTable, yearNote, rateRiseTable } = instalments;
+  const { steps, years, yearTable, yearNote, rateRises } = instalments;
   const layout = useTableLayout(yearTable);
   const cards = (
     <>
       <EligibilityNotice plan={plan} />
       <InstalmentCard instalments={instalments} />
-      {steps && <TableCard title="As the home is built" {...steps} />}
+      {steps && <TableCard {...steps} />}
       <RepaymentChart years={years} />
-      <TableCard title="If rates rise" table={rateRiseTable} />
+      <TableCard {...rateRises} />
     </>
   );
   return (
