@@ -113,7 +113,7 @@ describe('Share', () => {
 
     await pressButton('Share');
 
-    expect(getSharedText(services)).toMatch(/1 rule edited.*TDSR cap 60% built-in: 55%/);
+    expect(getSharedText(services)).toMatch(/Rules from 1 Jan 2027 · edited.*TDSR cap 60% built-in: 55%/);
   });
 
   it('opens one share sheet on a double tap', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../ui/toast';
+import { hideToast, showToast } from '../../ui/toast';
 import type { Report } from './model/report';
 import { printReport, type PrintResult } from './printReport';
 
@@ -28,5 +28,10 @@ export function useReportPdf(report: Report, fileName: string) {
     };
   }, [isPrinting, report, fileName, services]);
 
-  return { result, retryPrint: () => setResult(null) };
+  function retryPrint() {
+    hideToast();
+    setResult(null);
+  }
+
+  return { result, retryPrint };
 }

@@ -34,9 +34,10 @@ td b, th b { margin-right: 2pt; }
 .value .sign { font-size: 0.75em; font-weight: 500; letter-spacing: 0; color: ${colors.secondary}; }
 
 .unbroken, tr, .grouped tbody { break-inside: avoid; page-break-inside: avoid; }
-.first-page { break-after: page; page-break-after: always; }
+/* Too tall for a section to follow it. A forced break would leave a nearly empty page after an overflow. */
+.first-page { display: flex; flex-direction: column; min-height: 700pt; }
+.first-page section { flex: 1; }
 section { margin-top: 20pt; }
-.first-page + section { margin-top: 0; }
 .columns { display: flex; gap: 22pt; }
 .columns > div { flex: 1; min-width: 0; }
 .columns > div > h3:first-child { padding-top: 8pt; }
@@ -79,11 +80,11 @@ h1, .prepared-by p { white-space: pre-wrap; overflow-wrap: anywhere; }
 .tiles .label { flex: 1; padding-bottom: 2pt; color: ${colors.primary}; }
 .tiles .value { font-size: 13pt; }
 .tiles .detail { font-size: 7.5pt; }
-.first-page td { padding: 3.5pt 0; font-size: 9.5pt; }
+.first-page td { padding: 4pt 0; font-size: 9.5pt; }
 .first-page .bar-cell { width: 58%; padding: 0 8pt; vertical-align: middle; }
 .track { border-radius: 2pt; background: ${colors.muted}; }
 .track > div { height: 7pt; border-radius: 2pt; }
-.disclaimer { margin-top: 14pt; padding: 10pt 12pt; border: 0.75pt solid ${colors.border}; border-radius: 10pt; }
+.disclaimer { margin-top: 10pt; padding-top: 6pt; border-top: 0.5pt solid ${colors.neutral}; }
 
 table { width: 100%; border-collapse: collapse; font-size: inherit; }
 th, td { padding: 2pt 0; text-align: left; vertical-align: baseline; font-weight: inherit; }

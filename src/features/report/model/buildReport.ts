@@ -81,7 +81,7 @@ export function buildReport(source: ReportSource): Report {
     dateLine: keepPresent([
       `Prepared ${formatDate(convertToIsoDate(preparedAt))}`,
       `Rules from ${formatDate(ruleSet.effectiveFrom)}`,
-      ruleChanges.length > 0 && `${formatCount(ruleChanges.length, 'rule')} edited`,
+      ruleChanges.length > 0 && 'edited',
     ]).join(' · '),
     preparedByLines: listPreparedByLines(preparedBy),
     summary: buildSummary(planState),

@@ -26,7 +26,7 @@ function describeOutcome(plan: Plan): Pick<ReportSummary, 'headline' | 'reasons'
     return { headline: 'You can’t make this purchase.', reasons: eligibilityReasons };
   const shortfall = describeFirstShortfall(plan);
   if (shortfall) return { headline: shortfall.title, reasons: [shortfall.message] };
-  return { headline: 'Your funds cover every payment on the day it is due.', reasons: [] };
+  return { headline: 'You can pay the price, duties and fees when each is due.', reasons: [] };
 }
 
 function describeMaxPrice({ plan, getMaxPrice }: PlanState): ReportFigure {

@@ -44,7 +44,7 @@ function Masthead({ report: { title, subtitle, dateLine, preparedByLines } }: { 
           <Text size="label" color="secondary">
             Prepared by
           </Text>
-          <Text size="label">{preparedByLines.join(' · ')}</Text>
+          <Text size="label">{preparedByLines.join('\n')}</Text>
         </>
       )}
     </Card>
