@@ -30,7 +30,7 @@ export function describeStorageFailure(failure: StorageFailure): string {
     case 'BACKUP_UNREADABLE':
       return 'This file couldn’t be read. If it is in cloud storage, download it and try again.';
     case 'BACKUP_WRONG_FILE':
-      return 'This file isn’t a Property Planner backup. Choose the .json file that Back up made.';
+      return 'This file isn’t a Loan Planner backup. Choose the .json file that Back up made.';
     case 'BACKUP_DAMAGED':
       return 'This backup is incomplete or damaged. Send or download it again.';
     case 'BACKUP_NEWER_VERSION':

@@ -156,7 +156,7 @@ describe('Restore', () => {
   });
 
   it.each([
-    ['a wrong file', '%PDF-1.7', /isn’t a Property Planner backup/],
+    ['a wrong file', '%PDF-1.7', /isn’t a Loan Planner backup/],
     ['a truncated file', BACKUP_TEXT.slice(0, 500), /incomplete or damaged/],
     [
       'a newer file',
