@@ -66,6 +66,20 @@ testApp('a tap on a swiped row closes it and does not open the profile', THREE_P
   assert.ok(await isProfilesTabSelected(page));
 });
 
+testApp(
+  'the first tap opens a profile after a search has hidden the swiped row',
+  THREE_PROFILES,
+  async (page) => {
+    await openTab(page, 'Profiles');
+    await swipeProfileRow(page, 'Client 1');
+    await fillField(page, 'Search by name', '2');
+
+    await tapElement(getProfileRow(page, 'Client 2'));
+
+    await page.getByRole('heading', { name: 'Client 2' }).waitFor();
+  },
+);
+
 testApp('a long press offers the actions', THREE_PROFILES, async (page) => {
   await openTab(page, 'Profiles');
   await longPressElement(getProfileRow(page, 'Client 2'));

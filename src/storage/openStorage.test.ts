@@ -1,3 +1,4 @@
+import { buildPlanInput } from '../../test/buildPlanInput';
 import { createFakeServices } from '../../test/createFakeServices';
 import { commitPrice } from '../../test/storageDriver';
 import { BUILT_IN_RULE_SET, DEFAULT_PLAN_INPUT, findMaxPrice } from '../domain';
@@ -54,6 +55,14 @@ describe('hasUnsavedChanges', () => {
     await commitPrice(storage, 800_000);
 
     expect(storage.hasUnsavedChanges()).toBe(true);
+  });
+
+  it('ignores the loan amount while the loan follows the maximum', () => {
+    const input = buildPlanInput({ loan: { amount: 500_000, isAmountManual: false } });
+
+    storage.draft.previewDraft({ profileId: null, input, saleWorksheet: null });
+
+    expect(storage.hasUnsavedChanges()).toBe(false);
   });
 
   it('is false once the value is moved back', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Profile } from '../../domain';
@@ -36,6 +36,10 @@ export function ProfileRow({
     const swipeable = swipeableRef.current;
     return isSwiped ? () => swipeable?.close() : undefined;
   }, [isSwiped]);
+
+  // A search can unmount a swiped row, which then reports no close of its own.
+  const reportClose = useEffectEvent(() => onSwipeChange(profile.id, false));
+  useEffect(() => () => reportClose(), []);
 
   // The rows together draw one card, because a virtualised list has no view around them.
   const cornerClassName = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`;

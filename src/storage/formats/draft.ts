@@ -30,6 +30,14 @@ export function createDraftFromProfile(profile: Profile): Draft {
   return { profileId: id, input, saleWorksheet };
 }
 
+/** `loan.amount` is invisible and has no effect while the loan follows the maximum. */
+function omitUnusedLoanAmount(input: PlanInput): PlanInput {
+  return input.loan.isAmountManual ? input : { ...input, loan: { ...input.loan, amount: 0 } };
+}
+
 export function hasSameContent(first: Draft, second: Draft): boolean {
-  return isEqual(first.input, second.input) && isEqual(first.saleWorksheet, second.saleWorksheet);
+  return (
+    isEqual(omitUnusedLoanAmount(first.input), omitUnusedLoanAmount(second.input)) &&
+    isEqual(first.saleWorksheet, second.saleWorksheet)
+  );
 }
