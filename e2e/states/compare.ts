@@ -2,17 +2,17 @@ import type { Page } from 'playwright-core';
 import { buildPlanInput, type PlanInputOverrides } from '../../test/buildPlanInput';
 import { buildProfile } from '../../test/buildProfile';
 import { PURCHASE_CASES } from '../../test/cases/purchaseCases';
-import { openTab, tapButton } from '../harness/controls';
+import { openTab, tapButton, tapRadio } from '../harness/controls';
 import type { ScreenState } from '../harness/screenState';
-import { scrollIntoView, tapElement } from '../harness/touch';
+import { seedOpenProfile } from '../harness/seedOpenProfile';
+import { tapElement } from '../harness/touch';
 
 function buildNamedProfile(name: string, overrides: PlanInputOverrides) {
   return buildProfile({ name, ...buildPlanInput(overrides) });
 }
 
-const CLIENT_A = buildNamedProfile('Client A', PURCHASE_CASES.hdbResale.overrides);
 const PROFILES = [
-  CLIENT_A,
+  buildNamedProfile('Client A', PURCHASE_CASES.hdbResale.overrides),
   buildNamedProfile('Client B', PURCHASE_CASES.shortOfDuty.overrides),
   buildNamedProfile('New EC', PURCHASE_CASES.newEc.overrides),
   buildNamedProfile('Right-sizing at 55', PURCHASE_CASES.rightSizer.overrides),
@@ -48,20 +48,13 @@ async function compareThree(page: Page) {
   await tapButton(page, 'Compare 3 profiles');
 }
 
-const DRAFT_SEED = {
-  profiles: [CLIENT_A],
-  draft: {
-    profileId: CLIENT_A.id,
-    input: buildPlanInput({
-      ...PURCHASE_CASES.hdbResale.overrides,
-      loan: { ...CLIENT_A.loan, source: 'BANK', ratePct: 1.9 },
-    }),
-  },
-};
+const DRAFT_SEED = seedOpenProfile(PURCHASE_CASES.hdbResale.overrides);
 
-/** A draft with unsaved changes starts with a toast, which would cover the state. */
+/** Compares a saved HDB loan with an unsaved change to a bank loan. */
 async function compareDraft(page: Page) {
-  await page.waitForTimeout(4_500);
+  await tapButton(page, 'Buyers');
+  await tapButton(page, 'Loan');
+  await tapRadio(page, 'Bank loan');
   await openCompare(page);
 }
 
@@ -89,8 +82,15 @@ export const COMPARE_STATES: ScreenState[] = [
     seed: DRAFT_SEED,
     steps: async (page) => {
       await compareDraft(page);
-      await tapButton(page, 'Inputs in common');
-      await scrollIntoView(page.getByText('Inputs that differ'), 'start');
+      await openTab(page, 'Inputs');
+    },
+  },
+  {
+    name: 'compare-inputs-largest-amounts',
+    seed: { profiles: LARGEST_PROFILES },
+    steps: async (page) => {
+      await compareThree(page);
+      await openTab(page, 'Inputs');
     },
   },
 ];

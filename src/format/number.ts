@@ -22,6 +22,11 @@ export function formatMoney(amount: number): string {
   return formatRounded(amount, CURRENCY_SIGN);
 }
 
+/** "+1,234" or "−1,234", for a whole number other than 0. */
+export function formatDifference(difference: number): string {
+  return `${difference > 0 ? '+' : ''}${formatNumber(difference)}`;
+}
+
 /** At most `maxDecimalPlaces` decimals, with no trailing zero: "2.6". */
 export function formatDecimal(value: number, maxDecimalPlaces = 2): string {
   return String(Number(value.toFixed(maxDecimalPlaces)));

@@ -52,7 +52,7 @@ export function DateField({
         />
       </View>
       {hint !== undefined && (
-        <Text size="caption" color="secondary" className="pointer-events-none -mt-1">
+        <Text size="caption" color="secondary" className="pointer-events-none -mt-0.5">
           {hint}
         </Text>
       )}

@@ -14,8 +14,6 @@ function countYearsHeld(purchaseDate: string, saleDate: string): number {
 export interface SsdTerms {
   /** The year of ownership in which the sale falls, from 1. */
   ownershipYear: number;
-  /** The duty applies to a sale within this many years of the purchase. */
-  holdingPeriodYears: number;
   ratePct: number;
 }
 
@@ -24,7 +22,7 @@ export function determineSsdTerms(purchaseDate: string, saleDate: string, ruleSe
   const yearsHeld = countYearsHeld(purchaseDate, saleDate);
   return {
     ownershipYear: yearsHeld + 1,
-    holdingPeriodYears: ratesPct.length,
+
     ratePct: ratesPct[yearsHeld] ?? 0,
   };
 }

@@ -1,10 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { FlatList, KeyboardAvoidingView, View } from 'react-native';
 import { filterProfiles } from '../../components/filterProfiles';
+import { NoProfileMatch } from '../../components/NoProfileMatch';
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
 import { showToast } from '../../ui/toast';
 import { SCREEN_MARGIN } from '../../ui/tokens';
@@ -55,16 +53,7 @@ export function CandidatePicker({ candidates, selection, onChange, onDone }: Can
             onToggle={toggleCandidate}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            glyph={SearchX}
-            tone="neutral"
-            title="No match"
-            message={`No profile has “${query.trim()}” in its name.`}
-          >
-            <Button label="Show all profiles" variant="tinted" onPress={() => setQuery('')} />
-          </EmptyState>
-        }
+        ListEmptyComponent={<NoProfileMatch query={query} onClear={() => setQuery('')} />}
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -48,7 +48,7 @@ export function CompareScreen() {
         <EmptyState
           glyph={Columns2}
           title="Two scenarios, side by side"
-          message="Save a profile, then change anything in the Planner. Come back to see what the change does."
+          message="Save a profile and change something in the Planner, or save a second profile. Then compare them here."
         >
           <Button
             label="Go to Planner"

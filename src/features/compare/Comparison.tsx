@@ -1,16 +1,27 @@
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RuleDateFooter } from '../../components/RuleDateFooter';
+import { formatCount } from '../../format/number';
 import { createPlanState, useRuleSet } from '../../storage';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 import { describeCandidate, type Candidate } from './candidates';
 import { ColumnHeader } from './ColumnHeader';
-import { compareInputs } from './compareInputs';
+import { compareInputs, type InputRowSection } from './compareInputs';
 import { DifferingInputsCard } from './DifferingInputsCard';
 import { FigureCards } from './FigureCards';
 import { SharedInputsCard } from './SharedInputsCard';
 
+type ComparisonView = 'FIGURES' | 'INPUTS';
+
+function describeDifferenceCount(sections: InputRowSection[]): string {
+  const rowCount = sections.flatMap(({ rows }) => rows).length;
+  return rowCount === 0 ? 'same' : formatCount(rowCount, 'differs', 'differ');
+}
+
 export function Comparison({ candidates }: { candidates: Candidate[] }) {
+  const [view, setView] = useState<ComparisonView>('FIGURES');
   const ruleSet = useRuleSet();
   const insets = useSafeAreaInsets();
   const columns = candidates.map((candidate) => ({
@@ -36,9 +47,24 @@ export function Comparison({ candidates }: { candidates: Candidate[] }) {
           paddingBottom: insets.bottom + SCREEN_MARGIN,
         }}
       >
-        <FigureCards states={states} names={names} />
-        <DifferingInputsCard sections={differing} names={names} />
-        <SharedInputsCard sections={shared} />
+        <SegmentedControl<ComparisonView>
+          role="tab"
+          accessibilityLabel="What to compare"
+          options={[
+            { value: 'FIGURES', label: 'Figures' },
+            { value: 'INPUTS', label: `Inputs · ${describeDifferenceCount(differing)}` },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+        {view === 'FIGURES' ? (
+          <FigureCards states={states} names={names} />
+        ) : (
+          <>
+            <DifferingInputsCard sections={differing} names={names} />
+            <SharedInputsCard sections={shared} />
+          </>
+        )}
         <RuleDateFooter />
       </ScrollView>
     </>

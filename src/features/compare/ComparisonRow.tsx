@@ -19,7 +19,7 @@ export function ComparisonRow({ label, spokenCells, cells }: ComparisonRowProps)
       aria-label={`${label}: ${spokenCells.join('; ')}`}
       className="gap-0.5 border-t border-border py-2.5"
     >
-      <Text size="label" color="secondary">
+      <Text size="label" color="secondary" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
       <View className="flex-row" style={{ gap: COLUMN_GAP }}>

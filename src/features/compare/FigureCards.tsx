@@ -1,4 +1,4 @@
-import { formatMoney, formatNumber } from '../../format/number';
+import { formatDifference, formatMoney } from '../../format/number';
 import type { PlanState } from '../../storage';
 import { Card } from '../../ui/Card';
 import { estimateMoneyWidthEm, Money } from '../../ui/Money';
@@ -17,7 +17,13 @@ interface FigureCellProps {
 /** An amount, above its difference from the first column. */
 function FigureCell({ row: { amounts, isShortfall }, columnIndex, fit }: FigureCellProps) {
   const amount = amounts[columnIndex] ?? null;
-  if (amount === null) return <Text color="secondary">None</Text>;
+  if (amount === null) {
+    return (
+      <Text color="secondary" maxFontSizeMultiplier={fit.maxFontSizeMultiplier}>
+        None
+      </Text>
+    );
+  }
   const difference = isShortfall ? 0 : amount - (amounts[0] ?? amount);
   const isFailure = isShortfall && amount > 0;
   return (
@@ -31,7 +37,7 @@ function FigureCell({ row: { amounts, isShortfall }, columnIndex, fit }: FigureC
       />
       {difference !== 0 && (
         <Text size="caption" color="secondary" isTabular maxFontSizeMultiplier={fit.maxFontSizeMultiplier}>
-          {`${difference > 0 ? '+' : ''}${formatNumber(difference)}`}
+          {formatDifference(difference)}
         </Text>
       )}
     </>

@@ -1,11 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { describeCandidate, MIN_COMPARED_COUNT, type Candidate } from './candidates';
+
+function describeAction(selectedCount: number): string {
+  if (selectedCount >= MIN_COMPARED_COUNT) return `Compare ${selectedCount} profiles`;
+  return selectedCount === 0 ? 'Compare' : 'Choose one more';
+}
 
 interface SelectionBarProps {
   selection: Candidate[];
@@ -15,13 +20,8 @@ interface SelectionBarProps {
 
 /** Keeps the selection in view and removable, wherever its rows are in a long or filtered list. */
 export function SelectionBar({ selection, onRemove, onDone }: SelectionBarProps) {
-  const insets = useSafeAreaInsets();
-  const isComplete = selection.length >= MIN_COMPARED_COUNT;
   return (
-    <View
-      className="gap-1 border-t border-border bg-surface px-4 pt-1"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
-    >
+    <BottomBar>
       <View className="min-h-11 flex-row items-center justify-center gap-1.5">
         {selection.length === 0 && (
           <Text size="label" color="secondary">
@@ -33,7 +33,7 @@ export function SelectionBar({ selection, onRemove, onDone }: SelectionBarProps)
             key={candidate.id}
             aria-label={`Remove ${describeCandidate(candidate)}`}
             onPress={() => onRemove(candidate)}
-            className="min-h-11 flex-1 justify-center"
+            className="min-h-11 max-w-[50%] flex-1 justify-center"
           >
             <View className="flex-row items-center gap-1 rounded-full bg-accent-subtle py-1.5 pl-3 pr-2">
               <Text
@@ -52,16 +52,10 @@ export function SelectionBar({ selection, onRemove, onDone }: SelectionBarProps)
         ))}
       </View>
       <Button
-        label={
-          isComplete
-            ? `Compare ${selection.length} profiles`
-            : selection.length === 0
-              ? 'Compare'
-              : 'Choose one more'
-        }
-        isDisabled={!isComplete}
+        label={describeAction(selection.length)}
+        isDisabled={selection.length < MIN_COMPARED_COUNT}
         onPress={onDone}
       />
-    </View>
+    </BottomBar>
   );
 }

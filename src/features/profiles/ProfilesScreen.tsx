@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { filterProfiles } from '../../components/filterProfiles';
+import { NoProfileMatch } from '../../components/NoProfileMatch';
 import { useProfiles } from '../../storage';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -24,14 +24,7 @@ export function ProfilesScreen() {
   if (!hasProfiles && query !== '') setQuery('');
 
   const emptyState = hasProfiles ? (
-    <EmptyState
-      glyph={SearchX}
-      tone="neutral"
-      title="No match"
-      message={`No name contains “${query.trim()}”.`}
-    >
-      <Button label="Show all profiles" variant="tinted" onPress={() => setQuery('')} />
-    </EmptyState>
+    <NoProfileMatch query={query} onClear={() => setQuery('')} />
   ) : (
     <EmptyState
       glyph={UsersRound}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   applySaleWorksheet,
   calculateSaleProceeds,
@@ -10,6 +9,7 @@ import {
 import { formatMoney } from '../../format/number';
 import { useServices } from '../../services/ServicesContext';
 import { usePlanSelector, useStorage, type PlanState } from '../../storage';
+import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
@@ -50,7 +50,7 @@ function describeNextStep(worksheet: SaleWorksheet, state: PlanState): NextStep 
       return { message: 'Choose the purchase date to finish.', buttonLabel: 'Use in Planner' };
     case 'DEFICIT_ABOVE_CASH':
       return {
-        message: `The deficit is ${formatMoney(deficit - getCashBeforeDeficit(worksheet, input))} more than your cash. Add that to Cash on hand to use this sale.`,
+        message: `The deficit is ${formatMoney(deficit - getCashBeforeDeficit(worksheet, input))} more than your cash. You need that too before you can sell.`,
         isProblem: true,
         buttonLabel: 'Back to Planner',
       };
@@ -69,7 +69,6 @@ function describeNextStep(worksheet: SaleWorksheet, state: PlanState): NextStep 
 export function ApplyBar({ worksheet, onDone }: { worksheet: SaleWorksheet; onDone: () => void }) {
   const { draft } = useStorage();
   const { haptics } = useServices();
-  const insets = useSafeAreaInsets();
   const state = usePlanSelector((planState) => planState);
   const status = getSaleWorksheetStatus(worksheet, state.input, state.ruleSet);
   const { message, isProblem, buttonLabel } = describeNextStep(worksheet, state);
@@ -87,24 +86,23 @@ export function ApplyBar({ worksheet, onDone }: { worksheet: SaleWorksheet; onDo
   }
 
   return (
-    <View
-      className="gap-2 border-t border-border bg-surface px-4 pt-2.5"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
-    >
-      <Text
-        size="label"
-        color={isProblem ? 'danger' : 'secondary'}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        className="text-center"
-      >
-        {message}
-      </Text>
+    <BottomBar>
+      <View className="min-h-11 justify-center py-1">
+        <Text
+          size="label"
+          color={isProblem ? 'danger' : 'secondary'}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="text-center"
+        >
+          {message}
+        </Text>
+      </View>
       <Button
         label={buttonLabel}
         variant={status === 'READY' ? 'primary' : 'secondary'}
         isDisabled={status === 'NO_PURCHASE_DATE'}
         onPress={finishWorksheet}
       />
-    </View>
+    </BottomBar>
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlanInput } from '../../../test/buildPlanInput';
+import { buildProfile } from '../../../test/buildProfile';
 import { buildSaleWorksheet } from '../../../test/buildSaleWorksheet';
 import { renderApp, startApp } from '../../../test/renderApp';
 import {
@@ -77,7 +78,7 @@ describe('the sale worksheet', () => {
 
     await pickDate('Purchase date', '4 Jul 2025');
 
-    expect(screen.getByText('12% seller’s stamp duty in year 2 of owning')).toBeOnTheScreen();
+    expect(screen.getByText('12% seller’s stamp duty: sold in year 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Net cash, S$147,740')).toBeOnTheScreen();
   });
 
@@ -109,6 +110,23 @@ describe('the sale worksheet', () => {
     await openWorksheet();
 
     expect(getPill('Sale price')).toHaveTextContent('S$812,345');
+  });
+
+  it('saves its entries with the profile', async () => {
+    const profile = buildProfile();
+    const { persistence } = await renderApp({
+      profiles: [profile],
+      draft: { profileId: profile.id, input: buildPlanInput() },
+    });
+    await pressButton('Funds');
+    await openWorksheet();
+    await enterValue('Sale price', '812345');
+    await pressButton('Back');
+
+    await pressButton(/^Save, /);
+
+    const [{ profiles }] = persistence.contents.get('profiles');
+    expect(JSON.parse(profiles[profile.id].saleWorksheet).salePrice).toBe(812_345);
   });
 
   it('restores the old value after an empty entry', async () => {

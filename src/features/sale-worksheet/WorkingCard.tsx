@@ -35,7 +35,7 @@ function WorkingRow({
 }
 
 export function WorkingCard({ worksheet, proceeds }: { worksheet: SaleWorksheet; proceeds: SaleProceeds }) {
-  const { netCash, deficit, cpfRefund } = proceeds;
+  const { netCash, deficit } = proceeds;
   return (
     <Card className="gap-2.5 p-4">
       <Text role="heading" size="heading" weight="semibold">
@@ -47,11 +47,9 @@ export function WorkingCard({ worksheet, proceeds }: { worksheet: SaleWorksheet;
       ))}
       <Divider />
       <WorkingRow label={deficit > 0 ? 'Deficit' : 'Net cash'} amount={netCash - deficit} isTotal />
-      {cpfRefund < worksheet.cpfUsedWithInterest && (
-        <Text size="label" color="secondary">
-          The CPF refund is limited to what is left after the loan, if you sell at market value.
-        </Text>
-      )}
+      <Text size="caption" color="secondary">
+        The CPF refund is at most what is left after the loan, if you sell at market value.
+      </Text>
     </Card>
   );
 }

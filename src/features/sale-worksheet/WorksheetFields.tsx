@@ -1,7 +1,8 @@
 import { INPUT_RANGES, type SaleProceeds } from '../../domain';
-import { formatCount, formatPercent } from '../../format/number';
+import { formatPercent } from '../../format/number';
 import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/DateField';
+import { Notice } from '../../ui/Notice';
 import { SliderField } from '../../ui/slider/SliderField';
 import type { WorksheetEditor } from './useWorksheetEditor';
 
@@ -45,16 +46,15 @@ const NUMBER_FIELDS = [
 
 function describeSsd({ ssdTerms }: SaleProceeds): string {
   if (!ssdTerms) return 'The two dates decide the seller’s stamp duty';
-  return ssdTerms.ratePct > 0
-    ? `${formatPercent(ssdTerms.ratePct)} seller’s stamp duty in year ${ssdTerms.ownershipYear} of owning`
-    : `No seller’s stamp duty after ${formatCount(Math.min(ssdTerms.ownershipYear - 1, ssdTerms.holdingPeriodYears), 'year')}`;
+  const { ratePct, ownershipYear } = ssdTerms;
+  return `${ratePct > 0 ? formatPercent(ratePct) : 'No'} seller’s stamp duty: sold in year ${ownershipYear}`;
 }
 
 export function WorksheetFields({ editor, proceeds }: { editor: WorksheetEditor; proceeds: SaleProceeds }) {
   const { worksheet, startEdit, previewEdit, commitEdit, cancelEdit } = editor;
   return (
     <>
-      <Card className="px-4 pb-1 pt-2">
+      <Card className="gap-1 px-4 pb-4 pt-2">
         <DateField
           label="Purchase date"
           hint="When you exercised the option to buy it"
@@ -64,11 +64,12 @@ export function WorksheetFields({ editor, proceeds }: { editor: WorksheetEditor;
         />
         <DateField
           label="Sale date"
-          hint={describeSsd(proceeds)}
+          hint="When your buyer exercises the option"
           value={worksheet.saleDate}
           min={worksheet.purchaseDate ?? undefined}
           onChange={(saleDate) => commitEdit({ saleDate })}
         />
+        <Notice tone={proceeds.ssd > 0 ? 'warning' : 'neutral'} message={describeSsd(proceeds)} />
       </Card>
       <Card className="px-4 py-2">
         {NUMBER_FIELDS.map(({ name, ...field }) => (

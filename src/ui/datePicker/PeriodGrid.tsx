@@ -48,7 +48,7 @@ export function PeriodGrid({
             style={{ width: `${columnWidthPct}%`, height: rowHeight }}
           >
             <View
-              className={`grow items-center justify-center rounded-xl ${isSelected ? 'bg-accent' : 'bg-background'}`}
+              className={`grow items-center justify-center rounded-xl ${isSelected ? 'bg-accent' : 'bg-muted'}`}
               style={{ opacity: isDisabled ? 0.3 : 1 }}
             >
               <Text

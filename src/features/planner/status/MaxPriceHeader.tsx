@@ -1,51 +1,37 @@
 import { View } from 'react-native';
 import { StatusChip } from '../../../components/StatusChip';
-import type { Outcome } from '../../../domain';
+import type { Outcome, Plan } from '../../../domain';
 import { formatMoney } from '../../../format/number';
 import { Money } from '../../../ui/Money';
 import { Text } from '../../../ui/Text';
-import { MAX_COMPACT_FONT_SCALE } from '../../../ui/tokens';
 
-function describeMargin({ plan, maxPrice }: Outcome): string {
-  const priceText = formatMoney(plan.price);
-  if (plan.totalShortfall > 0) return `At ${priceText} you are ${formatMoney(plan.totalShortfall)} short`;
-  const margin = (maxPrice ?? 0) - plan.price;
-  return margin > 0
-    ? `${formatMoney(margin)} above your price of ${priceText}`
-    : 'Your price is at the limit';
+/** The header is pinned, so its text grows less than the rest. */
+const MAX_HEADER_FONT_SCALE = 1.1;
+
+function describeCurrentPrice({ price, totalShortfall }: Plan): string {
+  const priceText = `at ${formatMoney(price)}`;
+  return totalShortfall > 0 ? `${priceText}, ${formatMoney(totalShortfall)}\u00A0short` : priceText;
 }
 
-export function MaxPriceHeader({ current }: { current: Outcome }) {
-  const { plan, maxPrice } = current;
+export function MaxPriceHeader({ current: { plan, maxPrice } }: { current: Outcome }) {
   return (
     <>
-      <View className="flex-row items-center gap-2">
-        <Text
-          role="heading"
-          size="label"
-          color="secondary"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          className="flex-1"
-        >
-          Highest price
-        </Text>
-        <StatusChip status={plan.affordabilityStatus} />
-      </View>
+      <Text role="heading" size="label" color="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        Highest price you can afford
+      </Text>
       {maxPrice === null ? (
-        <Text size="display" weight="bold" maxFontSizeMultiplier={1}>
+        <Text size="display" weight="bold" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           None yet
         </Text>
       ) : (
-        <Money amount={maxPrice} size="display" weight="bold" maxFontSizeMultiplier={1.15} />
+        <Money amount={maxPrice} size="display" weight="bold" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
       )}
-      <Text
-        size="label"
-        weight="medium"
-        color={plan.totalShortfall > 0 ? 'danger' : 'secondary'}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
-        {describeMargin(current)}
-      </Text>
+      <View accessible className="mt-1.5 flex-row items-center gap-2">
+        <StatusChip status={plan.affordabilityStatus} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
+        <Text size="label" weight="medium" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} className="flex-1">
+          {describeCurrentPrice(plan)}
+        </Text>
+      </View>
     </>
   );
 }

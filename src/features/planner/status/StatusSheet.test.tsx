@@ -51,7 +51,7 @@ describe('the status sheet', () => {
     await renderAppWithInput(PURCHASE_CASES.lateProceeds.overrides);
     await openSheet();
 
-    await pressButton('Apply: Get the sale money by day 56');
+    await pressButton('Apply: Get sale money by day 56');
 
     expect(getSheet().getByText('Affordable')).toBeOnTheScreen();
   });
@@ -65,7 +65,7 @@ describe('the status sheet', () => {
     await pressButton('Undo: Add S$28,100 in cash');
     await pressButton('Undo: Borrow over 24 years');
 
-    expect(getSheet().getByText('At S$1,000,000 you are S$228,100 short')).toBeOnTheScreen();
+    expect(getSheet().getByText('at S$1,000,000, S$228,100 short')).toBeOnTheScreen();
   });
 
   it('gives the reason and the deciding input when the buyer is not eligible', async () => {

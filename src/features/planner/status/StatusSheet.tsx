@@ -33,28 +33,25 @@ function AffordabilitySheet({ state: { input, ruleSet, plan, getMaxPrice } }: { 
           {priceLimit.message}
         </Text>
       </View>
-      <View className="gap-2">
-        <Text role="heading" size="heading" weight="semibold">
-          {isShort ? 'What would help' : 'To afford more'}
-        </Text>
-        {suggestions.map((suggestion, index) => {
-          const text = describeSuggestion(suggestion, current);
-          return (
-            <SuggestionCard
-              key={suggestion.kind}
-              text={text}
-              isBest={isShort && index === 0}
-              isSolution={isShort && suggestion.plan.totalShortfall === 0}
-              onApply={() => applySuggestion(text.title, suggestion.input)}
-            />
-          );
-        })}
-        {suggestions.length === 0 && (
-          <Text color="secondary">
-            No change of tenure or timing goes further. It would take more funds or income.
+      {suggestions.length > 0 && (
+        <View className="gap-2">
+          <Text role="heading" size="heading" weight="semibold">
+            {isShort ? 'What would help' : 'To afford more'}
           </Text>
-        )}
-      </View>
+          {suggestions.map((suggestion, index) => {
+            const text = describeSuggestion(suggestion, current);
+            return (
+              <SuggestionCard
+                key={suggestion.kind}
+                text={text}
+                isBest={isShort && index === 0}
+                isSolution={isShort && suggestion.plan.totalShortfall === 0}
+                onApply={() => applySuggestion(text.title, suggestion.input)}
+              />
+            );
+          })}
+        </View>
+      )}
     </Sheet>
   );
 }

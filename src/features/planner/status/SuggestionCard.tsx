@@ -1,11 +1,30 @@
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
-import { Divider } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import type { SuggestionText } from './describeSuggestion';
+import type { SuggestionEffect, SuggestionText } from './describeSuggestion';
+
+/** Three columns share the card's width, so this text grows less than the rest. */
+const MAX_EFFECT_FONT_SCALE = 1.1;
+
+function EffectRow({ effect: { label, value, difference } }: { effect: SuggestionEffect }) {
+  const textProps = { size: 'label', maxFontSizeMultiplier: MAX_EFFECT_FONT_SCALE } as const;
+  return (
+    <View accessible className="flex-row items-center gap-1">
+      <Text {...textProps} color="secondary" className="flex-1">
+        {label}
+      </Text>
+      <Text {...textProps} weight="medium" isTabular>
+        {value}
+      </Text>
+      <Text {...textProps} size="caption" color="secondary" isTabular className="min-w-[84px] text-right">
+        {difference}
+      </Text>
+    </View>
+  );
+}
 
 interface SuggestionCardProps {
   text: SuggestionText;
@@ -31,7 +50,7 @@ export function SuggestionCard({ text, isBest, isSolution, onApply }: Suggestion
           onPress={onApply}
         />
       </View>
-      <View accessible className="gap-0.5">
+      <View className="gap-1">
         <View className="flex-row items-center gap-1.5">
           <Icon glyph={isSolution ? CircleCheck : TrendingUp} size={15} color="success" />
           <Text size="label" weight="semibold" color="success" className="flex-1">
@@ -39,15 +58,12 @@ export function SuggestionCard({ text, isBest, isSolution, onApply }: Suggestion
           </Text>
         </View>
         {effects.map((effect) => (
-          <Text key={effect} size="label" color="secondary">
-            {effect}
-          </Text>
+          <EffectRow key={effect.label} effect={effect} />
         ))}
       </View>
-      <Divider />
-      <View accessible className="gap-0.5">
+      <View accessible className="gap-0.5 rounded-[10px] bg-background px-2.5 py-2">
         {changes.map((change) => (
-          <Text key={change} size="label">
+          <Text key={change} size="caption" weight="medium">
             {change}
           </Text>
         ))}

@@ -17,16 +17,17 @@ function isLoanBelowMaximum({ loanAmount, maxLoan }: Plan): boolean {
   return loanAmount < maxLoan;
 }
 
-/** A loan pays no stage that is due on signing, and no part that only cash may pay. */
-function canLargerLoanHelp(stage: Stage, plan: Plan): boolean {
-  return !isUpfrontStage(stage) && !determineShortfallCause(stage, plan).isCashOnly;
+/** A loan pays no stage that is due on signing and no cash-only part, and late funds are the nearer cause. */
+function isLoanRelevant(stage: Stage, plan: Plan): boolean {
+  const { isCashOnly, lateFunds } = determineShortfallCause(stage, plan);
+  return !isUpfrontStage(stage) && !isCashOnly && lateFunds.length === 0;
 }
 
 function describeConstraint(stage: Stage, plan: Plan): string {
   const { isCashOnly, lateFunds } = determineShortfallCause(stage, plan);
   if (lateFunds.length > 0) return 'when your money arrives';
   if (isCashOnly) return 'your cash';
-  if (canLargerLoanHelp(stage, plan)) {
+  if (isLoanRelevant(stage, plan)) {
     if (isLoanBelowMaximum(plan)) return 'the loan amount you set';
     if (plan.tenureYears > 0 && (plan.bindingLimit === 'TDSR' || plan.bindingLimit === 'MSR'))
       return 'your income';
@@ -53,7 +54,7 @@ export function describePriceLimit(current: Outcome, ruleSet: RuleSet): { title:
     message: keepPresent([
       `${current.maxPrice === null ? 'Even at' : 'At'} ${formatMoney(plan.price)}, you fall short at ${stageText}.`,
       describeShortfall(stage, plan)?.message ?? null,
-      canLargerLoanHelp(stage, plan) && describeLoan(plan),
+      isLoanRelevant(stage, plan) && describeLoan(plan),
     ]).join(' '),
   };
 }

@@ -49,13 +49,14 @@ describe('describeSuggestion', () => {
       title: 'Borrow over 24 years',
       changes: ['Tenure: 25 years → 24 years'],
       benefit: 'Clears the S$178,100 shortfall',
-      effects: expect.arrayContaining(['Loan up S$200,000 to S$750,000']),
+      effects: expect.arrayContaining([{ label: 'Loan', value: 'S$750,000', difference: '+200,000' }]),
     });
   });
 
   it('states what is left of a shortfall that a change only lowers', () => {
-    const { benefit } = describeKind('TENURE', { buyers: [{ age: 41 }], funds: { cash: 100_000 } });
+    const { benefit, effects } = describeKind('TENURE', { buyers: [{ age: 41 }], funds: { cash: 100_000 } });
 
-    expect(benefit).toBe('Shortfall down S$200,000 to S$28,100');
+    expect(benefit).toBe('Cuts the shortfall by S$200,000');
+    expect(effects[0]).toMatchObject({ label: 'Still short', value: 'S$28,100' });
   });
 });

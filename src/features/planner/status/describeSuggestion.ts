@@ -1,8 +1,15 @@
 import { keepPresent } from '../../../components/explanations/explanation';
 import { describeDueDate } from '../../../components/stageText';
 import type { Outcome, Plan, StageId, Suggestion } from '../../../domain';
-import { formatMoney } from '../../../format/number';
+import { formatDifference, formatMoney } from '../../../format/number';
 import { listInputChanges } from './listInputChanges';
+
+export interface SuggestionEffect {
+  label: string;
+  value: string;
+  /** Signed, such as "+74,000". Empty where either amount does not exist. */
+  difference: string;
+}
 
 export interface SuggestionText {
   title: string;
@@ -10,8 +17,8 @@ export interface SuggestionText {
   changes: string[];
   /** The reason to apply it. */
   benefit: string;
-  /** Its other effects, good or bad. */
-  effects: string[];
+  /** Each main figure that it changes, for better or worse. */
+  effects: SuggestionEffect[];
 }
 
 function describeStageDate({ stages }: Plan, stageId: StageId): string {
@@ -26,7 +33,7 @@ function describeAction({ kind, input, plan }: Suggestion, current: Outcome): st
     case 'TENURE':
       return `Borrow over ${input.loan.tenureYears} years`;
     case 'EARLIER_SALE':
-      return `Get the sale money by ${describeStageDate(plan, input.funds.saleStageId)}`;
+      return `Get sale money by ${describeStageDate(plan, input.funds.saleStageId)}`;
     case 'EARLIER_OTHER_FUNDS':
       return `Get other funds by ${describeStageDate(plan, input.funds.otherFundsStageId)}`;
     case 'SELL_FIRST':
@@ -38,45 +45,47 @@ function describeAction({ kind, input, plan }: Suggestion, current: Outcome): st
   }
 }
 
-/** "up S$5,000 to S$80,000", or null if the two amounts round to the same dollar. */
-function describeMovement(previousAmount: number, amount: number): string | null {
+function describeBenefit({ plan, maxPrice }: Suggestion, current: Outcome): string {
+  const shortfallCut = current.plan.totalShortfall - plan.totalShortfall;
+  if (shortfallCut === 0) {
+    return current.maxPrice === null
+      ? 'Brings a lower price within reach'
+      : `Raises the highest price by ${formatMoney((maxPrice ?? 0) - current.maxPrice)}`;
+  }
+  return plan.totalShortfall === 0
+    ? `Clears the ${formatMoney(shortfallCut)} shortfall`
+    : `Cuts the shortfall by ${formatMoney(shortfallCut)}`;
+}
+
+/** null if the two amounts round to the same dollar. */
+function describeEffect(
+  label: string,
+  previousAmount: number | null,
+  amount: number | null,
+): SuggestionEffect | null {
+  if (amount === previousAmount) return null;
+  if (amount === null) return { label, value: 'None', difference: '' };
+  if (previousAmount === null) return { label, value: formatMoney(amount), difference: '' };
   const difference = Math.round(amount) - Math.round(previousAmount);
-  if (difference === 0) return null;
-  return `${difference > 0 ? 'up' : 'down'} ${formatMoney(Math.abs(difference))} to ${formatMoney(amount)}`;
-}
-
-function describeFigure(label: string, previousAmount: number, amount: number): string | null {
-  const movement = describeMovement(previousAmount, amount);
-  return movement && `${label} ${movement}`;
-}
-
-function describeShortfallEffect(previousShortfall: number, shortfall: number): string | null {
-  if (shortfall === 0 && previousShortfall > 0)
-    return `Clears the ${formatMoney(previousShortfall)} shortfall`;
-  return describeFigure('Shortfall', previousShortfall, shortfall);
-}
-
-function describeMaxPriceEffect(previousMaxPrice: number | null, maxPrice: number | null): string | null {
-  if (maxPrice === previousMaxPrice) return null;
-  if (maxPrice === null) return 'No price is affordable';
-  if (previousMaxPrice === null) return `Highest price becomes ${formatMoney(maxPrice)}`;
-  return describeFigure('Highest price', previousMaxPrice, maxPrice);
+  return difference === 0
+    ? null
+    : { label, value: formatMoney(amount), difference: formatDifference(difference) };
 }
 
 export function describeSuggestion(suggestion: Suggestion, current: Outcome): SuggestionText {
   const { plan, maxPrice } = suggestion;
-  const [benefit = '', ...effects] = keepPresent([
-    describeShortfallEffect(current.plan.totalShortfall, plan.totalShortfall),
-    describeMaxPriceEffect(current.maxPrice, maxPrice),
-    describeFigure('ABSD', current.plan.absd, plan.absd),
-    describeFigure('Loan', current.plan.loanAmount, plan.loanAmount),
-    describeFigure('Instalment', current.plan.monthlyInstalment, plan.monthlyInstalment),
-    describeFigure('Interest', current.plan.totalInterest, plan.totalInterest),
-  ]);
   return {
     title: describeAction(suggestion, current),
     changes: listInputChanges(current, suggestion),
-    benefit,
-    effects,
+    benefit: describeBenefit(suggestion, current),
+    effects: keepPresent([
+      plan.totalShortfall > 0 &&
+        describeEffect('Still short', current.plan.totalShortfall, plan.totalShortfall),
+      describeEffect('Highest price', current.maxPrice, maxPrice),
+      describeEffect('ABSD', current.plan.absd, plan.absd),
+      describeEffect('Loan', current.plan.loanAmount, plan.loanAmount),
+      describeEffect('Instalment', current.plan.monthlyInstalment, plan.monthlyInstalment),
+      describeEffect('Interest', current.plan.totalInterest, plan.totalInterest),
+    ]),
   };
 }
