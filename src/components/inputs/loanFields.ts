@@ -34,8 +34,11 @@ export const LOAN_AMOUNT_FIELD: NumberField = {
   range: INPUT_RANGES.loanAmount,
   isEssential: true,
   getValue: ({ plan }) => plan.loanAmount,
+  // Asking for more than the maximum leaves a following loan following: pinning it would lower the highest price.
   setValue: ({ input, plan }, amount) =>
-    updateGroup(input, 'loan', { amount: Math.min(amount, plan.maxLoan), isAmountManual: true }),
+    amount > plan.maxLoan && !input.loan.isAmountManual
+      ? input
+      : updateGroup(input, 'loan', { amount: Math.min(amount, plan.maxLoan), isAmountManual: true }),
   getHint: describeAmount,
   getMarker: ({ plan }) => plan.maxLoan,
   automatic: {

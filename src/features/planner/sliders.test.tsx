@@ -180,6 +180,14 @@ describe('the loan amount', () => {
     expect(getNativeSlider('Loan amount').props.value).not.toBe(heldValue);
   });
 
+  it('keeps following the maximum after a drag past it', async () => {
+    await renderLoanAndPrice();
+
+    await dragSlider('Loan amount', INPUT_RANGES.loanAmount, 900_000);
+
+    expect(screen.getByText('Follows the maximum loan until you set it')).toBeOnTheScreen();
+  });
+
   it('explains the cap of a typed amount', async () => {
     await renderLoanAndPrice();
 
