@@ -56,14 +56,14 @@ async function printSharedReport(page: Page, outputName: string) {
   return { documentPage, pdfPath, pageTexts, requestedUrls, fileName: download.suggestedFilename() };
 }
 
-/** The amounts and percentages in the accessible names of the Planner's summary. */
+/** The amounts and percentages in the Planner's summary. */
 async function readPlannerFigures(page: Page): Promise<string[]> {
   const figureButtons = page.getByRole('button', {
     name: /^(Affordable|Not affordable|Max loan|Monthly instalment|TDSR|MSR|BSD|ABSD|Min\. cash|Cash now)\b/,
   });
-  const labels = await figureButtons.evaluateAll((buttons) => buttons.map(({ ariaLabel }) => ariaLabel));
-  assert.equal(labels.length, 9);
-  return labels.join(' ').match(/(S\$)?\d([\d,.]*\d)?%?/g) ?? [];
+  const figureTexts = await figureButtons.allInnerTexts();
+  assert.equal(figureTexts.length, 9);
+  return figureTexts.join(' ').match(/(S\$)?\d([\d,.]*\d)?%?/g) ?? [];
 }
 
 function assertIncludes(text: string, expectedTexts: string[]) {

@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useReportCleanup } from './features/report/useReportCleanup';
@@ -12,6 +13,7 @@ import { ServicesContext } from './services/ServicesContext';
 import { KeypadProvider } from './ui/keypad/KeypadProvider';
 import { OverlayProvider } from './ui/overlay/OverlayProvider';
 import { ToastHost } from './ui/toast';
+import { ThemeContext } from './ui/useColors';
 
 function Screens() {
   useDraftLifecycle();
@@ -32,16 +34,19 @@ function Screens() {
 }
 
 export function App({ services }: { services: Services }) {
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <StatusBar style="auto" />
-          <StartupGate>
-            <Screens />
-          </StartupGate>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ThemeContext value={themeName}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <StatusBar style="auto" />
+            <StartupGate>
+              <Screens />
+            </StartupGate>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeContext>
     </ServicesContext>
   );
 }

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
 import { CompareScreen } from '../features/compare/CompareScreen';
 import { ReportScreen } from '../features/report/ReportScreen';
 import { AboutScreen } from '../features/settings/about/AboutScreen';
@@ -8,7 +8,7 @@ import { PreparedByScreen } from '../features/settings/prepared-by/PreparedByScr
 import { RuleGroupScreen } from '../features/settings/rules/RuleGroupScreen';
 import { SaleWorksheetScreen } from '../features/sale-worksheet/SaleWorksheetScreen';
 import { useKeypad } from '../ui/keypad/KeypadContext';
-import { useColors } from '../ui/useColors';
+import { ThemeContext, useColors } from '../ui/useColors';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -18,7 +18,7 @@ function useNavigationTheme(): Theme {
   const colors = useColors();
   return {
     ...DefaultTheme,
-    dark: useColorScheme() === 'dark',
+    dark: use(ThemeContext) === 'dark',
     colors: {
       primary: colors.accent,
       background: colors.background,

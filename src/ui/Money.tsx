@@ -34,7 +34,14 @@ export function Money({
 }: MoneyProps) {
   const fontSize = TEXT_SIZES[size].fontSize * fitScale;
   return (
-    <Text size={size} weight={weight} isTabular numberOfLines={1} {...props} style={{ fontSize }}>
+    <Text
+      size={size}
+      weight={weight}
+      isTabular
+      numberOfLines={1}
+      {...props}
+      style={fitScale < 1 && { fontSize }}
+    >
       <Text
         size={size}
         weight="medium"

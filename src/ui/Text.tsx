@@ -1,5 +1,12 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { use } from 'react';
 import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import {
+  COLORS,
   FONT_FAMILIES,
   MAX_FONT_SCALE,
   TEXT_SIZES,
@@ -7,7 +14,7 @@ import {
   type FontWeight,
   type TextSize,
 } from './tokens';
-import { useColors } from './useColors';
+import { ThemeContext } from './useColors';
 
 export interface TextProps extends NativeTextProps {
   size?: TextSize;
@@ -17,7 +24,20 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+function createStyles(
+  property: 'color' | 'fontFamily',
+  tokens: Record<string, string>,
+): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(tokens).map(([token, value]) => [token, { [property]: value }])),
+  );
+}
+
+// Built once, so that a text whose figure changes allocates and compares no style.
+const SIZE_STYLES = StyleSheet.create({ ...TEXT_SIZES });
+const WEIGHT_STYLES = createStyles('fontFamily', FONT_FAMILIES);
+const COLOR_STYLES = { light: createStyles('color', COLORS.light), dark: createStyles('color', COLORS.dark) };
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
 /** A nested `Text` inherits nothing: pass its `size` and `color` again. */
 export function Text({
@@ -28,17 +48,12 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
+  const colorStyle = COLOR_STYLES[use(ThemeContext)][color];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[
-        TEXT_SIZES[size],
-        { fontFamily: FONT_FAMILIES[weight], color: colors[color] },
-        isTabular && TABULAR_STYLE,
-        style,
-      ]}
+      style={[SIZE_STYLES[size], WEIGHT_STYLES[weight], colorStyle, isTabular && styles.tabular, style]}
     />
   );
 }

@@ -69,6 +69,8 @@ const DARK_COLORS: Colors = {
 
 export const COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+export type ThemeName = keyof typeof COLORS;
+
 /** Each weight is a family of its own: Android ignores `fontWeight` on a font loaded at run time. */
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',

@@ -12,6 +12,7 @@ import {
 import { INPUT_RANGES } from '../../domain';
 import { getStops } from '../../ui/slider/scale';
 import { Slider } from '../../ui/slider/Slider';
+import { SETTLE_DELAY_MS } from '../../ui/slider/SliderGesture';
 import { NumberRow } from './inputs/NumberRow';
 import { SummaryCard } from './summary/SummaryCard';
 
@@ -173,6 +174,7 @@ describe('the loan amount', () => {
     const heldValue = getNativeSlider('Loan amount').props.value;
 
     await releaseSlider('Loan amount');
+    await advanceTime(SETTLE_DELAY_MS);
 
     expect(getNativeSlider('Loan amount').props.value).toBe(
       getStops(INPUT_RANGES.loanAmount).indexOf(750_000),

@@ -1,5 +1,26 @@
-import { View, type DimensionValue } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { createShiftStyle } from '../createShiftStyle';
 import { SHADOWS } from '../tokens';
+
+const THUMB_RADIUS = 13;
+
+const styles = StyleSheet.create({
+  // As wide as the thumb's travel, so that a shift by a fraction of its width is that fraction of the range.
+  carrier: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: THUMB_RADIUS,
+    right: THUMB_RADIUS,
+    justifyContent: 'center',
+  },
+  thumb: {
+    width: 2 * THUMB_RADIUS,
+    height: 2 * THUMB_RADIUS,
+    marginLeft: -THUMB_RADIUS,
+    boxShadow: SHADOWS.thumb,
+  },
+});
 
 interface SliderTrackProps {
   /** From 0 to 1, as is `markerFraction`. */
@@ -7,29 +28,23 @@ interface SliderTrackProps {
   markerFraction: number | null;
 }
 
-function convertToOffset(fraction: number): DimensionValue {
-  return `${fraction * 100}%`;
-}
-
 /** Drawn from state, so that the thumb stops at a cap, lines up with the marker, and looks alike on each platform. */
 export function SliderTrack({ fraction, markerFraction }: SliderTrackProps) {
-  const thumbOffset = convertToOffset(fraction);
   return (
-    <View className="pointer-events-none absolute inset-0 justify-center">
-      <View className="h-1 rounded-full bg-muted" />
-      <View className="absolute inset-y-0 left-[13px] right-[13px] justify-center">
-        <View className="absolute -left-[13px] h-1 w-4 rounded-full bg-accent" />
-        <View className="absolute h-1 bg-accent" style={{ width: thumbOffset }} />
+    // The clip keeps a shifted carrier from widening the list, and the margin leaves room for the thumb's shadow.
+    <View className="pointer-events-none absolute inset-y-0 -left-1.5 -right-1.5 overflow-hidden px-1.5">
+      <View className="flex-1 justify-center">
+        <View className="h-1 overflow-hidden rounded-full bg-muted">
+          <View className="h-1 bg-accent" style={createShiftStyle(fraction - 1)} />
+        </View>
         {markerFraction !== null && (
-          <View
-            className="absolute -ml-px h-3.5 w-0.5 rounded-full bg-secondary"
-            style={{ left: convertToOffset(markerFraction) }}
-          />
+          <View style={[styles.carrier, createShiftStyle(markerFraction)]}>
+            <View className="-ml-px h-3.5 w-0.5 rounded-full bg-secondary" />
+          </View>
         )}
-        <View
-          className="absolute -ml-[13px] h-[26px] w-[26px] rounded-full bg-thumb"
-          style={{ left: thumbOffset, boxShadow: SHADOWS.thumb }}
-        />
+        <View style={[styles.carrier, createShiftStyle(fraction)]}>
+          <View className="rounded-full bg-thumb" style={styles.thumb} />
+        </View>
       </View>
     </View>
   );

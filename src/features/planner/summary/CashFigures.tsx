@@ -2,14 +2,13 @@ import { View } from 'react-native';
 import { explainCashNow, explainMinCash } from '../../../components/explanations/explainCash';
 import { explainAbsd, explainBsd } from '../../../components/explanations/explainDuties';
 import type { Plan } from '../../../domain';
-import { formatMoney } from '../../../format/number';
 import { usePlanSelector } from '../../../storage';
 import { estimateMoneyWidthEm, Money } from '../../../ui/Money';
 import { TEXT_SIZES } from '../../../ui/tokens';
 import { usePlanView } from '../usePlanView';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
 import { SummaryText } from './SummaryText';
-import { useSummaryWidth } from './useSummaryWidth';
+import { useSummaryWidth } from './columns';
 
 const COLUMN_GAP = 8;
 /** Columns keep the width of this amount at least, so that ordinary figures do not move them. */
@@ -28,8 +27,21 @@ const FIGURES: CashFigureDefinition[] = [
   { label: 'Cash now', planKey: 'cashRequiredNow', explain: explainCashNow },
 ];
 
+function Amount({ planKey, fitScale }: { planKey: CashFigureDefinition['planKey']; fitScale: number }) {
+  const amount = usePlanSelector(({ plan }) => Math.round(plan[planKey]));
+  return (
+    <Money
+      amount={amount}
+      color="summary-primary"
+      signColor="summary-secondary"
+      fitScale={fitScale}
+      maxFontSizeMultiplier={1}
+    />
+  );
+}
+
 function CashFigure({
-  figure: { label, planKey, explain },
+  figure,
   widthEm,
   fitScale,
 }: {
@@ -37,21 +49,10 @@ function CashFigure({
   widthEm?: number;
   fitScale: number;
 }) {
-  const amount = usePlanSelector(({ plan }) => Math.round(plan[planKey]));
   return (
-    <ExplainedFigure
-      accessibilityLabel={`${label}, ${formatMoney(amount)}`}
-      explain={explain}
-      flexGrow={widthEm}
-    >
-      <SummaryText>{label}</SummaryText>
-      <Money
-        amount={amount}
-        color="summary-primary"
-        signColor="summary-secondary"
-        fitScale={fitScale}
-        maxFontSizeMultiplier={1}
-      />
+    <ExplainedFigure explain={figure.explain} flexGrow={widthEm}>
+      <SummaryText>{figure.label}</SummaryText>
+      <Amount planKey={figure.planKey} fitScale={fitScale} />
     </ExplainedFigure>
   );
 }

@@ -8,25 +8,18 @@ import { Touchable } from '../../../ui/Touchable';
 export type Explain = (source: ExplanationSource) => Explanation;
 
 interface ExplainedFigureProps {
-  accessibilityLabel: string;
   explain: Explain;
   /** The figure's share of its row. */
   flexGrow?: number;
   children: ReactNode;
 }
 
-/** A summary figure that opens its explanation, which is built only then. */
-export function ExplainedFigure({
-  accessibilityLabel,
-  explain,
-  flexGrow = 1,
-  children,
-}: ExplainedFigureProps) {
+/** A summary figure that opens its explanation, which is built only then. A screen reader reads its children. */
+export function ExplainedFigure({ explain, flexGrow = 1, children }: ExplainedFigureProps) {
   const storage = useStorage();
   const openOverlay = useOpenOverlay();
   return (
     <Touchable
-      aria-label={accessibilityLabel}
       accessibilityHint="Shows how it is worked out"
       onPress={() => openOverlay(() => <ExplanationSheet explanation={explain(storage.getPlanState())} />)}
       className="min-h-11 basis-0 justify-center"

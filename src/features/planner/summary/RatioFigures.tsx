@@ -1,93 +1,89 @@
 import { View } from 'react-native';
 import { explainMsr, explainTdsr } from '../../../components/explanations/explainRatios';
 import { formatRatio } from '../../../format/number';
-import type { PlanState } from '../../../storage';
+import { usePlanSelector } from '../../../storage';
 import { Chip } from '../../../ui/Chip';
-import { usePlanView } from '../usePlanView';
+import { createShiftStyle } from '../../../ui/createShiftStyle';
+import { COLUMN_GAP, LEFT_COLUMN_SHARE } from './columns';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
-import { COLUMN_GAP, LOAN_COLUMN_SHARE } from './LoanFigures';
-import { SummaryText } from './SummaryText';
+import { LiveText, SummaryText } from './SummaryText';
 
 /** Where the cap's marker sits on the bar, whatever the cap. */
-const CAP_OFFSET_PCT = 70;
+const CAP_FRACTION = 0.7;
 
-interface RatioView {
-  text: string;
-  isPassed: boolean;
-  barWidthPct: number;
-}
-
-function createRatioView(ratioPct: number | null, cap: number, isPassed: boolean): RatioView {
-  const shareOfCap = (ratioPct ?? 0) / (cap * 100);
-  return {
-    text: formatRatio(ratioPct),
-    isPassed,
-    barWidthPct: Math.min(100, Math.round(shareOfCap * CAP_OFFSET_PCT)),
-  };
-}
-
-function selectTdsr({ plan, ruleSet }: PlanState): RatioView {
-  return createRatioView(plan.tdsrPct, ruleSet.tdsrCap, plan.isTdsrPassed);
-}
-
-function selectMsr({ plan, ruleSet }: PlanState): RatioView | null {
-  return plan.isMsrPassed === null ? null : createRatioView(plan.msrPct, ruleSet.msrCap, plan.isMsrPassed);
-}
-
-interface RatioFigureProps {
+interface RatioDefinition {
   label: string;
-  /** null where the ratio does not apply. */
-  selectView: (state: PlanState) => RatioView | null;
+  ratioKey: 'tdsrPct' | 'msrPct';
+  resultKey: 'isTdsrPassed' | 'isMsrPassed';
+  capKey: 'tdsrCap' | 'msrCap';
   explain: Explain;
-  columnShare: number;
 }
 
-function RatioFigure({ label, selectView, explain, columnShare }: RatioFigureProps) {
-  const ratio = usePlanView(selectView);
-  const resultLabel = ratio?.isPassed ? 'Pass' : 'Fail';
+const TDSR: RatioDefinition = {
+  label: 'TDSR',
+  ratioKey: 'tdsrPct',
+  resultKey: 'isTdsrPassed',
+  capKey: 'tdsrCap',
+  explain: explainTdsr,
+};
+const MSR: RatioDefinition = {
+  label: 'MSR',
+  ratioKey: 'msrPct',
+  resultKey: 'isMsrPassed',
+  capKey: 'msrCap',
+  explain: explainMsr,
+};
+
+function BarFill({ ratio: { ratioKey, capKey }, isPassed }: { ratio: RatioDefinition; isPassed: boolean }) {
+  const fraction = usePlanSelector(({ plan, ruleSet }) =>
+    Math.min(1, ((plan[ratioKey] ?? 0) / 100 / ruleSet[capKey]) * CAP_FRACTION),
+  );
   return (
-    <ExplainedFigure
-      accessibilityLabel={ratio ? `${label} ${ratio.text}, ${resultLabel}` : `${label} does not apply`}
-      explain={explain}
-      flexGrow={columnShare * 100}
-    >
+    <View
+      className={`h-1 rounded-full ${isPassed ? 'bg-summary-accent' : 'bg-summary-danger'}`}
+      style={createShiftStyle(fraction - 1)}
+    />
+  );
+}
+
+function RatioFigure({ ratio, columnShare }: { ratio: RatioDefinition; columnShare: number }) {
+  const isPassed = usePlanSelector(({ plan }) => plan[ratio.resultKey]);
+  const isApplicable = isPassed !== null;
+  return (
+    <ExplainedFigure explain={ratio.explain} flexGrow={columnShare}>
       <View className="h-6 flex-row items-center justify-between">
         <View className="flex-row items-baseline gap-1">
-          <SummaryText maxFontSizeMultiplier={1}>{label}</SummaryText>
-          {ratio && (
-            <SummaryText
+          <SummaryText maxFontSizeMultiplier={1}>{ratio.label}</SummaryText>
+          {isApplicable && (
+            <LiveText
+              selectText={({ plan }) => formatRatio(plan[ratio.ratioKey])}
               size="body"
               weight="semibold"
               color="summary-primary"
               isTabular
               maxFontSizeMultiplier={1}
-            >
-              {ratio.text}
-            </SummaryText>
+            />
           )}
         </View>
-        {ratio ? (
+        {isApplicable ? (
           <Chip
-            label={resultLabel}
-            tone={ratio.isPassed ? 'summary-success' : 'summary-danger'}
+            label={isPassed ? 'Pass' : 'Fail'}
+            tone={isPassed ? 'summary-success' : 'summary-danger'}
             maxFontSizeMultiplier={1}
           />
         ) : (
           <SummaryText maxFontSizeMultiplier={1}>Does not apply</SummaryText>
         )}
       </View>
-      <View className="mt-1 h-1 justify-center rounded-full bg-summary-track">
-        {ratio && (
-          <>
-            <View
-              className={`h-1 rounded-full ${ratio.isPassed ? 'bg-summary-accent' : 'bg-summary-danger'}`}
-              style={{ width: `${ratio.barWidthPct}%` }}
-            />
-            <View
-              className="absolute h-2.5 w-0.5 rounded-full bg-summary-primary"
-              style={{ left: `${CAP_OFFSET_PCT}%` }}
-            />
-          </>
+      <View className="mt-1 justify-center">
+        <View className="h-1 overflow-hidden rounded-full bg-summary-track">
+          {isApplicable && <BarFill ratio={ratio} isPassed={isPassed} />}
+        </View>
+        {isApplicable && (
+          <View
+            className="absolute h-2.5 w-0.5 rounded-full bg-summary-primary"
+            style={{ left: `${CAP_FRACTION * 100}%` }}
+          />
         )}
       </View>
     </ExplainedFigure>
@@ -97,18 +93,8 @@ function RatioFigure({ label, selectView, explain, columnShare }: RatioFigurePro
 export function RatioFigures() {
   return (
     <View className="mt-1 flex-row" style={{ gap: COLUMN_GAP }}>
-      <RatioFigure
-        label="TDSR"
-        selectView={selectTdsr}
-        explain={explainTdsr}
-        columnShare={LOAN_COLUMN_SHARE}
-      />
-      <RatioFigure
-        label="MSR"
-        selectView={selectMsr}
-        explain={explainMsr}
-        columnShare={1 - LOAN_COLUMN_SHARE}
-      />
+      <RatioFigure ratio={TDSR} columnShare={LEFT_COLUMN_SHARE} />
+      <RatioFigure ratio={MSR} columnShare={1 - LEFT_COLUMN_SHARE} />
     </View>
   );
 }

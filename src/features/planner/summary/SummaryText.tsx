@@ -1,7 +1,8 @@
+import { usePlanSelector, type PlanState } from '../../../storage';
 import { Text, type TextProps } from '../../../ui/Text';
 
 /** The card is pinned and has two columns, so its labels grow less than other text. */
-export const MAX_SUMMARY_FONT_SCALE = 1.1;
+const MAX_SUMMARY_FONT_SCALE = 1.1;
 
 export function SummaryText(props: TextProps) {
   return (
@@ -13,4 +14,9 @@ export function SummaryText(props: TextProps) {
       {...props}
     />
   );
+}
+
+/** Subscribes by itself, so that a drag re-renders this text and none of the views around it. */
+export function LiveText({ selectText, ...props }: TextProps & { selectText: (state: PlanState) => string }) {
+  return <SummaryText {...props}>{usePlanSelector(selectText)}</SummaryText>;
 }
