@@ -48,8 +48,8 @@ async function printSharedReport(page: Page, outputName: string) {
   const pdfPath = path.join(OUTPUT_DIRECTORY, `${outputName}.pdf`);
   await documentPage.pdf({ path: pdfPath, preferCSSPageSize: true });
 
-  // pdftotext ends every page with a form feed.
-  const pageTexts = execFileSync('pdftotext', ['-layout', pdfPath, '-'], { encoding: 'utf8' })
+  // -raw keeps glyphs of a fallback font on their line. Every page ends with a form feed.
+  const pageTexts = execFileSync('pdftotext', ['-raw', pdfPath, '-'], { encoding: 'utf8' })
     .split('\f')
     .slice(0, -1)
     .map((pageText) => pageText.replace(/\s+/g, ' '));

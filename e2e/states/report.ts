@@ -64,4 +64,5 @@ export const REPORT_STATES: ScreenState[] = [
   },
   defineSectionState('report-inputs', 'What this plan assumes'),
   defineSectionState('report-workings', 'Edited rules'),
+  defineSectionState('report-repayment', 'Repayment by year'),
 ];

@@ -57,6 +57,9 @@ export const SCHEDULE_STATES: ScreenState[] = [
   defineState('Payments', 'no-loan', NO_LOAN),
   defineState('Payments', 'not-eligible', NOT_ELIGIBLE),
   defineState('Payments', 'largest', LARGEST_PURCHASE),
+  defineState('Payments', 'total', newLaunch.overrides, (page) =>
+    scrollIntoView(page.getByText('Monthly instalments'), 'start'),
+  ),
   defineState('Funds', 'sale', rightSizer.overrides),
   defineState('Funds', 'short', newFlat.overrides),
   defineState('Funds', 'top-up', newEc.overrides),

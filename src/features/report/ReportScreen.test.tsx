@@ -53,7 +53,7 @@ describe('the preview', () => {
     expect(screen.getByRole('group', { name: 'Highest affordable price' })).toHaveTextContent(/S\$1,075,000/);
     expect(screen.getByRole('group', { name: 'Cash on hand' })).toHaveTextContent(/S\$150,000/);
     expect(screen.getByRole('group', { name: 'Day 98' })).toHaveTextContent(/CompletionS\$903,500/);
-    expect(screen.getByText('Prepared 10 Jan 2027 · Rules from 1 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Prepared 10 Jan 2027 Rules from 1 Jan 2027')).toBeOnTheScreen();
     expect(screen.getByText(/^These figures are estimates/)).toBeOnTheScreen();
   });
 

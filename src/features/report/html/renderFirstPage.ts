@@ -12,13 +12,13 @@ import {
 import { html, type Html } from './html';
 import { renderColumns, renderNotes, renderSection, renderValue, splitInHalf } from './parts';
 
-function renderMasthead({ title, subtitle, dateLine, preparedByLines }: Report): Html {
+function renderMasthead({ title, subtitle, dateLines, preparedByLines }: Report): Html {
   return html`<header>
     <div class="heading">
       <p class="report-label">${REPORT_LABEL}</p>
       <h1>${title}</h1>
       <p class="subtitle">${subtitle}</p>
-      <p class="detail">${dateLine}</p>
+      <p class="detail">${dateLines.join(' · ')}</p>
     </div>
     ${
       preparedByLines.length > 0 &&

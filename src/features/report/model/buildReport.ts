@@ -17,7 +17,7 @@ import {
 } from '../../../components/schedule/describePayments';
 import type { SaleWorksheet } from '../../../domain';
 import { convertToIsoDate, formatDate } from '../../../format/date';
-import { formatCount, formatMoney } from '../../../format/number';
+import { formatMoney } from '../../../format/number';
 import type { PlanState, PreparedBy } from '../../../storage';
 import { buildSummary } from './buildSummary';
 import type { Report, ValueGroup } from './report';
@@ -77,12 +77,11 @@ export function buildReport(source: ReportSource): Report {
   }));
   return {
     title: profileName ?? 'Your home purchase',
-    subtitle: `${describeProperty(input)} at ${formatMoney(plan.price)} · ${formatCount(input.buyers.length, 'buyer')}`,
-    dateLine: keepPresent([
+    subtitle: `${describeProperty(input)} at ${formatMoney(plan.price)}`,
+    dateLines: [
       `Prepared ${formatDate(convertToIsoDate(preparedAt))}`,
-      `Rules from ${formatDate(ruleSet.effectiveFrom)}`,
-      ruleChanges.length > 0 && 'edited',
-    ]).join(' · '),
+      `Rules from ${formatDate(ruleSet.effectiveFrom)}${ruleChanges.length > 0 ? ' · edited' : ''}`,
+    ],
     preparedByLines: listPreparedByLines(preparedBy),
     summary: buildSummary(planState),
     totalPayment: describeTotalPayment(plan),

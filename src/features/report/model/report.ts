@@ -50,7 +50,7 @@ export interface Report {
   title: string;
   subtitle: string;
   /** The date prepared and the date of the rules. */
-  dateLine: string;
+  dateLines: string[];
   /** User text: the details that are set, one to a line. */
   preparedByLines: string[];
   summary: ReportSummary;

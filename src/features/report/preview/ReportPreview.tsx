@@ -25,7 +25,7 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
   );
 }
 
-function Masthead({ report: { title, subtitle, dateLine, preparedByLines } }: { report: Report }) {
+function Masthead({ report: { title, subtitle, dateLines, preparedByLines } }: { report: Report }) {
   return (
     <Card className="gap-0.5 p-4">
       <Text size="label" weight="semibold" color="secondary">
@@ -36,7 +36,7 @@ function Masthead({ report: { title, subtitle, dateLine, preparedByLines } }: { 
       </Text>
       <Text>{subtitle}</Text>
       <Text size="label" color="secondary">
-        {dateLine}
+        {dateLines.join('\n')}
       </Text>
       {preparedByLines.length > 0 && (
         <>
