@@ -33,6 +33,8 @@ export async function visitState(
       await state.steps?.(page);
       for (const variant of variantGroup) {
         await page.emulateMedia({ colorScheme: variant.theme });
+        // Chromium drops the media query's change event if a render reads the query before the next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await applyDisplay(page, variant.display);
         await inspect(page, variant);
       }

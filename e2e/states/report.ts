@@ -8,6 +8,8 @@ import type { ScreenState } from '../harness/screenState';
 import { seedOpenProfile } from '../harness/seedOpenProfile';
 import { scrollIntoView } from '../harness/touch';
 
+const MAX_SCROLL_COUNT = 20;
+
 const HDB_RESALE = seedOpenProfile(PURCHASE_CASES.hdbResale.overrides);
 const LARGEST = {
   ...seedOpenProfile(LARGEST_PURCHASE, 'Upgrade to a new launch after selling the flat, second offer'),
@@ -19,13 +21,22 @@ function openReport(page: Page) {
   return tapButton(page, 'Report');
 }
 
+/** The list mounts a section only as it comes near. */
+async function scrollToHeading(page: Page, name: string) {
+  const headings = page.getByRole('group', { name: 'Report preview' }).getByRole('heading');
+  const heading = page.getByRole('heading', { name });
+  for (let scrollCount = 0; scrollCount < MAX_SCROLL_COUNT && !(await heading.isVisible()); scrollCount += 1)
+    await scrollIntoView(headings.last(), 'start');
+  await scrollIntoView(heading, 'start');
+}
+
 function defineSectionState(name: string, heading: string): ScreenState {
   return {
     name,
     seed: LARGEST,
     steps: async (page) => {
       await openReport(page);
-      await scrollIntoView(page.getByRole('heading', { name: heading }), 'start');
+      await scrollToHeading(page, heading);
     },
   };
 }

@@ -58,7 +58,7 @@ export const SCHEDULE_STATES: ScreenState[] = [
   defineState('Payments', 'not-eligible', NOT_ELIGIBLE),
   defineState('Payments', 'largest', LARGEST_PURCHASE),
   defineState('Payments', 'total', newLaunch.overrides, (page) =>
-    scrollIntoView(page.getByText('Monthly instalments'), 'start'),
+    scrollIntoView(page.getByText('Monthly instalments', { exact: true }), 'start'),
   ),
   defineState('Funds', 'sale', rightSizer.overrides),
   defineState('Funds', 'short', newFlat.overrides),

@@ -21,6 +21,7 @@ function renderOverview({ headline, payment, loanAmount, totalInterest, rateRise
     html`<h3>${headline}</h3>
       <p class="value">${renderValue(payment.amount)}</p>
       <p>${splitText}</p>
+      ${renderNotes(payment.notes)}
       <p class="note">
         Total interest on the ${formatMoney(loanAmount)} loan: <b>${formatMoney(totalInterest)}</b>
       </p>`,

@@ -1,7 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ComponentType, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import { ExplanationBody, ExplanationHeading } from '../../../components/explanations/ExplanationSheet';
-import type { Instalments } from '../../../components/schedule/describeInstalments';
 import { Footnotes } from '../../../components/schedule/Footnotes';
 import { InstalmentCard } from '../../../components/schedule/InstalmentCard';
 import { PaymentCard } from '../../../components/schedule/PaymentCard';
@@ -14,9 +13,13 @@ import { REPORT_LABEL, SECTION_TITLES, type Report } from '../model/report';
 import { SummaryPreview } from './SummaryPreview';
 import { ValueCard } from './ValueCard';
 
+interface SectionProps {
+  report: Report;
+}
+
 function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View className="gap-3 pt-3">
+    <View className="gap-3 pt-6">
       <Text role="heading" size="heading" weight="bold" className="px-1">
         {title}
       </Text>
@@ -25,7 +28,7 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
   );
 }
 
-function Masthead({ report: { title, subtitle, dateLines, preparedByLines } }: { report: Report }) {
+function Masthead({ report: { title, subtitle, dateLines, preparedByLines } }: SectionProps) {
   return (
     <Card className="gap-0.5 p-4">
       <Text size="label" weight="semibold" color="secondary">
@@ -51,21 +54,22 @@ function Masthead({ report: { title, subtitle, dateLines, preparedByLines } }: {
   );
 }
 
-function RepaymentSection({ instalments }: { instalments: Instalments }) {
-  const { steps, rateRises, years, yearTable, yearNote } = instalments;
+function FirstPage({ report }: SectionProps) {
   return (
-    <Section title={SECTION_TITLES.repayment}>
-      <InstalmentCard instalments={instalments} />
-      <TableCard {...rateRises} />
-      {steps && <TableCard {...steps} />}
-      <RepaymentChart years={years} />
-      <TableCard table={yearTable} note={yearNote} />
-    </Section>
+    <>
+      <View className="gap-3">
+        <Masthead report={report} />
+        <SummaryPreview summary={report.summary} />
+      </View>
+      <Section title={SECTION_TITLES.funding}>
+        <PaymentCard payment={report.totalPayment} />
+        <Footnotes notes={[report.disclaimer]} />
+      </Section>
+    </>
   );
 }
 
-function DetailSections({ report }: { report: Report }) {
-  const { inputGroups, ruleChanges, workings, stages, instalments } = report;
+function AssumptionSections({ report: { inputGroups, ruleChanges } }: SectionProps) {
   return (
     <>
       <Section title={SECTION_TITLES.inputs}>
@@ -78,41 +82,77 @@ function DetailSections({ report }: { report: Report }) {
           <ValueCard rows={ruleChanges} />
         </Section>
       )}
-      <Section title={SECTION_TITLES.workings}>
-        {workings.map((explanation) => (
-          <Card key={explanation.title} className="gap-3 p-4">
-            <View>
-              <ExplanationHeading explanation={explanation} />
-            </View>
-            <ExplanationBody explanation={explanation} />
-          </Card>
-        ))}
-      </Section>
-      <Section title={SECTION_TITLES.schedule}>
-        <PaymentTimeline payments={instalments ? [...stages, instalments.payment] : stages} />
-        <Footnotes notes={[report.stageDatesNote]} />
-      </Section>
-      <Section title={SECTION_TITLES.fundsFlow}>
-        <TableCard table={report.fundsFlow} />
-        <Footnotes notes={report.fundsNotes} />
-      </Section>
-      {instalments && <RepaymentSection instalments={instalments} />}
     </>
   );
 }
 
-export function ReportPreview({ report }: { report: Report }) {
-  // The details are several hundred rows below the first screen, so they render after the modal has opened.
-  const hasOpened = useDeferredValue(true, false);
+function WorkingsSection({ report: { workings } }: SectionProps) {
   return (
-    <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
-      <Masthead report={report} />
-      <SummaryPreview summary={report.summary} />
-      <Section title={SECTION_TITLES.funding}>
-        <PaymentCard payment={report.totalPayment} />
-      </Section>
-      <Footnotes notes={[report.disclaimer]} />
-      {hasOpened && <DetailSections report={report} />}
-    </ScrollView>
+    <Section title={SECTION_TITLES.workings}>
+      {workings.map((explanation) => (
+        <Card key={explanation.title} className="gap-3 p-4">
+          <View>
+            <ExplanationHeading explanation={explanation} />
+          </View>
+          <ExplanationBody explanation={explanation} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+function ScheduleSection({ report: { stages, instalments, stageDatesNote } }: SectionProps) {
+  return (
+    <Section title={SECTION_TITLES.schedule}>
+      <PaymentTimeline payments={instalments ? [...stages, instalments.payment] : stages} />
+      <Footnotes notes={[stageDatesNote]} />
+    </Section>
+  );
+}
+
+function FundsFlowSection({ report: { fundsFlow, fundsNotes } }: SectionProps) {
+  return (
+    <Section title={SECTION_TITLES.fundsFlow}>
+      <TableCard table={fundsFlow} />
+      <Footnotes notes={fundsNotes} />
+    </Section>
+  );
+}
+
+function RepaymentSection({ report: { instalments } }: SectionProps) {
+  if (!instalments) return null;
+  const { steps, rateRises, years, yearTable, yearNote } = instalments;
+  return (
+    <Section title={SECTION_TITLES.repayment}>
+      <InstalmentCard instalments={instalments} />
+      <TableCard {...rateRises} />
+      {steps && <TableCard {...steps} />}
+      <RepaymentChart years={years} />
+      <TableCard table={yearTable} note={yearNote} />
+    </Section>
+  );
+}
+
+const SECTIONS: ComponentType<SectionProps>[] = [
+  FirstPage,
+  AssumptionSections,
+  WorkingsSection,
+  ScheduleSection,
+  FundsFlowSection,
+  RepaymentSection,
+];
+
+/** The report has several hundred rows, so the modal opens with one section and mounts the others in turn. */
+export function ReportPreview({ report }: SectionProps) {
+  return (
+    <FlatList
+      role="group"
+      aria-label="Report preview"
+      data={SECTIONS}
+      renderItem={({ item: ReportSection }) => <ReportSection report={report} />}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      contentContainerClassName="px-4 pb-4"
+    />
   );
 }
