@@ -14,7 +14,7 @@ export function createContentPersistence({
   applyFault,
 }: ContentBackend): Persistence {
   return {
-    createPersister: (store, { tableName, preservedRowIds = [] }) => ({
+    createPersister: (store, { tableName, rowIds }) => ({
       async load() {
         await applyFault('load');
         const content = await readContent(tableName);
@@ -22,11 +22,9 @@ export function createContentPersistence({
       },
       async save() {
         await applyFault(tableName === 'draft' ? 'saveDraft' : 'save');
-        const storedContent = preservedRowIds.length > 0 ? await readContent(tableName) : undefined;
-        const preservedRows = Object.entries(storedContent?.[0][tableName] ?? {}).filter(([id]) =>
-          preservedRowIds.includes(id),
-        );
-        const table = { ...Object.fromEntries(preservedRows), ...store.getTable(tableName) };
+        const table = { ...(rowIds && (await readContent(tableName))?.[0][tableName]) };
+        rowIds?.forEach((id) => delete table[id]);
+        Object.assign(table, store.getTable(tableName));
         await writeContent(tableName, [{ [tableName]: table }, store.getValues()]);
       },
     }),

@@ -16,8 +16,11 @@ export interface StoreLayout {
   tableName: string;
   /** Omitted for a store that has no values. */
   valuesTableName?: string;
-  /** Rows that are absent from the store and that `save` must not delete. */
-  preservedRowIds?: readonly string[];
+  /**
+   * Limits `save` to these rows: it writes those that are in the store, deletes the rest of them, and touches no
+   * other row. Omitted, `save` replaces the whole table.
+   */
+  rowIds?: readonly string[];
 }
 
 /** Both methods reject on failure, and `save` is atomic. */

@@ -17,10 +17,10 @@ export function createSqlitePersistence(openDatabase: () => SQLiteDatabase): Per
   let database: SQLiteDatabase | undefined;
 
   return {
-    createPersister(store, { tableName, valuesTableName, preservedRowIds = [] }) {
+    createPersister(store, { tableName, valuesTableName, rowIds }) {
       // Opened on first use, so that a failure reaches the start-up screen's Retry.
       database ??= openDatabase();
-      const condition = `$tableName._id NOT IN (${preservedRowIds.map(quoteSqlText).join()})` as const;
+      const condition = rowIds ? (`$tableName._id IN (${rowIds.map(quoteSqlText).join()})` as const) : 'true';
       return createExpoSqlitePersister(
         store,
         database,

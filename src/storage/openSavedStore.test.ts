@@ -99,6 +99,22 @@ describe('after a restart', () => {
   });
 });
 
+describe('a write', () => {
+  it('runs no statement on the row of another profile', async () => {
+    const storage = await launchWithProfiles('Client A', 'Client B');
+    for (const statement of ['UPDATE', 'DELETE']) {
+      file.executeSql(`CREATE TRIGGER refuse_${statement} BEFORE ${statement} ON profiles
+        WHEN old.name = '"Client A"' BEGIN SELECT RAISE(ABORT, 'Client A was written'); END`);
+    }
+
+    const { id } = await storage.saveProfile();
+    await storage.saveRules(EDITED_RULE_SET);
+    await storage.deleteProfile(id);
+
+    expect(getProfileNames(await launchStorage())).toEqual(['Client A']);
+  });
+});
+
 describe('a failed read', () => {
   it('rejects at each statement, and a retry finds everything', async () => {
     const storage = await launchWithProfiles('Client A');

@@ -75,37 +75,33 @@ function setChange(
   });
 }
 
-/** Returns the function that puts the store back to its current content. */
-function createRollback(store: Store): () => void {
-  const [tables, values] = store.getContent();
-  // `setContent` ignores an empty part instead of clearing it.
-  return () => store.transaction(() => store.delTables().delValues().setContent([tables, values]));
+function listChangedRowIds({ upsertedProfiles = [], deletedProfileId }: SavedChange): string[] {
+  const upsertedIds = upsertedProfiles.map(({ id }) => id);
+  return deletedProfileId ? [...upsertedIds, deletedProfileId] : upsertedIds;
 }
 
 /**
- * The store has no TinyBase schema and never saves automatically: a schema replaces invalid cells, and an
- * automatic save after a failed load deletes every row.
+ * No store has a TinyBase schema or saves automatically: a schema replaces invalid cells, and an automatic save
+ * after a failed load deletes every row.
  */
 export async function openSavedStore(persistence: Persistence): Promise<SavedStore> {
-  const store = createStore();
-  await persistence.createPersister(store, LAYOUT).load();
-  const state = createObservable(readState(store));
+  const loadedStore = createStore();
+  await persistence.createPersister(loadedStore, LAYOUT).load();
+  const state = createObservable(readState(loadedStore));
+  // As stored, so that an unreadable setting is written back unchanged.
+  let storedSettings = loadedStore.getValues();
 
-  // A save rewrites every row of the store, and TinyBase drops a cell that is not valid text. So skipped rows
-  // leave the store, and no statement touches them.
-  const preservedRowIds = state.getValue().skippedProfiles.map(({ id }) => id);
-  preservedRowIds.forEach((id) => store.delRow(PROFILES_TABLE, id));
-  const persister = persistence.createPersister(store, { ...LAYOUT, preservedRowIds });
-
+  // A save rewrites every row of its store, so each write has a store of only the rows that it changes. No
+  // statement touches another profile or a skipped row, and a failure leaves nothing in memory to undo.
   async function writeChange(change: SavedChange) {
-    const rollBack = createRollback(store);
+    const store = createStore().setValues(storedSettings);
     try {
       setChange(store, change);
-      await persister.save();
+      await persistence.createPersister(store, { ...LAYOUT, rowIds: listChangedRowIds(change) }).save();
     } catch (error) {
-      rollBack();
       throw new StorageError(getStorageFailure(error), { cause: error });
     }
+    storedSettings = store.getValues();
     state.setValue(applyChange(state.getValue(), change));
   }
 

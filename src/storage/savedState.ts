@@ -4,7 +4,7 @@ import { BLANK_DRAFT, createDraftFromProfile, hasSameContent, type Draft } from 
 import type { EditedRules } from './formats/editedRules';
 import type { PreparedBy } from './formats/preparedBy';
 
-/** A save binds every cell of every row, and SQLite allows 32,766 variables: 2,000 rows of up to 16 columns. */
+/** A restore binds every cell of every row that it writes, and SQLite allows 32,766 variables: 2,000 rows of up to 16 columns. */
 export const MAX_PROFILE_COUNT = 2_000;
 
 export interface SkippedProfile {
