@@ -1,8 +1,21 @@
+import fc from 'fast-check';
 import { getProfileNameKey, profileSchema } from '..';
+import { planInputArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/arbitraries';
 import { buildPlanInput } from '../../../test/buildPlanInput';
 import { buildProfile } from '../../../test/buildProfile';
 
 describe('profileSchema', () => {
+  it('returns every field of a valid profile unchanged', () => {
+    fc.assert(
+      fc.property(planInputArbitrary, (input) => {
+        const profile = buildProfile(input);
+
+        expect(profileSchema.parse(profile)).toEqual(profile);
+      }),
+      PROPERTY_TEST_OPTIONS,
+    );
+  });
+
   it('accepts a name of 60 code points that are each two UTF-16 units', () => {
     expect(profileSchema.safeParse(buildProfile({ name: '🏠'.repeat(60) })).success).toBe(true);
   });

@@ -20,12 +20,15 @@ const profileNameSchema = z
     error: `name must have 1 to ${MAX_PROFILE_NAME_LENGTH} code points and not be blank`,
   });
 
-export const profileSchema = planInputSchema.safeExtend({
-  id: z.uuid(),
-  name: profileNameSchema,
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  saleWorksheet: saleWorksheetSchema.nullable(),
-});
+/** Compiled, because start-up validates every saved profile. zod interprets it on an engine without `new Function`. */
+export const profileSchema = z.compile(
+  planInputSchema.safeExtend({
+    id: z.uuid(),
+    name: profileNameSchema,
+    createdAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime(),
+    saleWorksheet: saleWorksheetSchema.nullable(),
+  }),
+);
 
 export type Profile = z.infer<typeof profileSchema>;
