@@ -16,6 +16,14 @@ async function showWriteFailure(dialogs: Dialogs, title: string, error: unknown)
   return false;
 }
 
+/** Repeats `write` for as long as `askRetry` resolves to true after a failure. */
+function writeWithRetry<Result>(
+  write: () => Promise<Result>,
+  askRetry: (error: unknown) => Promise<boolean>,
+): Promise<Result | null> {
+  return write().catch(async (error) => ((await askRetry(error)) ? writeWithRetry(write, askRetry) : null));
+}
+
 /**
  * Returns a function that runs a storage write. A failure opens a dialog titled `failureTitle`, with a retry where
  * one can help. The function resolves to the write's result, or to null if the write never succeeded.
@@ -24,14 +32,9 @@ export function useRetryableWrite() {
   const dialogs = useDialogs();
   const { haptics } = useServices();
 
-  return function runWrite<Result>(
-    failureTitle: string,
-    write: () => Promise<Result>,
-  ): Promise<Result | null> {
-    return write().catch(async (error) => {
+  return <Result>(failureTitle: string, write: () => Promise<Result>) =>
+    writeWithRetry(write, (error) => {
       haptics.playWarning();
-      const shouldRetry = await showWriteFailure(dialogs, failureTitle, error);
-      return shouldRetry ? runWrite(failureTitle, write) : null;
+      return showWriteFailure(dialogs, failureTitle, error);
     });
-  };
 }
