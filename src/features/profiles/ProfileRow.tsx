@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Profile } from '../../domain';
 import { Divider } from '../../ui/Card';
 import type { ProfileCommand } from './profileActions';
 import { ProfileSummary } from './ProfileSummary';
-import { SwipeActions } from './SwipeActions';
+import { SwipeActions, SwipeActionsSpacer } from './SwipeActions';
 
 /** How far a swipe must go to reveal the actions, in points. */
 const REVEAL_THRESHOLD = 48;
@@ -31,6 +31,8 @@ export function ProfileRow({
   onCommand,
 }: ProfileRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The actions have more views than the rest of the row, and most rows are never swiped.
+  const [hasActions, setHasActions] = useState(false);
 
   useEffect(() => {
     const swipeable = swipeableRef.current;
@@ -50,11 +52,16 @@ export function ProfileRow({
         ref={swipeableRef}
         overshootRight={false}
         rightThreshold={REVEAL_THRESHOLD}
+        onSwipeableOpenStartDrag={() => setHasActions(true)}
         onSwipeableWillOpen={() => onSwipeChange(profile.id, true)}
         onSwipeableClose={() => onSwipeChange(profile.id, false)}
-        renderRightActions={() => (
-          <SwipeActions isRevealed={isSwiped} onChoose={(actionName) => onCommand(actionName, profile)} />
-        )}
+        renderRightActions={() =>
+          hasActions ? (
+            <SwipeActions isRevealed={isSwiped} onChoose={(actionName) => onCommand(actionName, profile)} />
+          ) : (
+            <SwipeActionsSpacer />
+          )
+        }
       >
         <View className="bg-surface">
           <ProfileSummary

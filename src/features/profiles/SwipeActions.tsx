@@ -11,8 +11,15 @@ const APPEARANCES: Record<ProfileActionName, { className: string; color: ColorTo
   delete: { className: 'bg-danger', color: 'inverse' },
 };
 
+const ACTION_WIDTH = 72;
+
+/** Takes the width of the actions, which a swipe measures as it starts. */
+export function SwipeActionsSpacer() {
+  return <View style={{ width: ACTION_WIDTH * PROFILE_ACTIONS.length }} />;
+}
+
 interface SwipeActionsProps {
-  /** The actions are always mounted behind the row, and a screen reader must skip them until they show. */
+  /** The actions stay mounted behind the row, and a screen reader must skip them until they show. */
   isRevealed: boolean;
   onChoose: (actionName: ProfileActionName) => void;
 }
@@ -27,7 +34,8 @@ export function SwipeActions({ isRevealed, onChoose }: SwipeActionsProps) {
             key={name}
             tabIndex={isRevealed ? 0 : -1}
             onPress={() => onChoose(name)}
-            className={`w-[72px] items-center justify-center gap-1 ${className}`}
+            style={{ width: ACTION_WIDTH }}
+            className={`items-center justify-center gap-1 ${className}`}
           >
             <Icon glyph={glyph} size={18} color={color} />
             <Text size="caption" weight="medium" color={color} maxFontSizeMultiplier={1.15}>
