@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import type { SQLiteDatabase } from 'expo-sqlite';
 import { createSqlitePersistence } from '../src/services/createSqlitePersistence';
+import { adaptSqliteConnection } from './adaptSqliteConnection';
 import { createFakeServices } from './createFakeServices';
 
 // The persister imports this native module for change events, which the app never subscribes to.
@@ -19,15 +19,8 @@ export function createSqliteFile() {
   let statementCount = 0;
   let failingStatementIndex: number | null = null;
 
-  /** The one method of `SQLiteDatabase` that the persister calls. */
-  function createGetAllAsync(ownConnection: Database.Database) {
-    return async (sql: string, parameters: unknown[]) => {
-      if (statementCount++ === failingStatementIndex) throw new Error('disk I/O error');
-      const statement = ownConnection.prepare(sql);
-      if (statement.reader) return statement.all(parameters);
-      statement.run(parameters);
-      return [];
-    };
+  function countStatement() {
+    if (statementCount++ === failingStatementIndex) throw new Error('disk I/O error');
   }
 
   return {
@@ -37,7 +30,7 @@ export function createSqliteFile() {
       connection = new Database(filePath);
       // Durability against power loss is SQLite's concern, and waiting for the disk slows the tests.
       connection.pragma('synchronous = OFF');
-      const database = { getAllAsync: createGetAllAsync(connection) } as unknown as SQLiteDatabase;
+      const database = adaptSqliteConnection(connection, countStatement);
       return { ...createFakeServices(), persistence: createSqlitePersistence(() => database) };
     },
     /** Makes one statement fail. `offset` 0 is the next statement. */

@@ -21,7 +21,7 @@ export function startFrameTimer(eventType: string) {
   const observer = new MutationObserver(() => {
     if (eventTime !== undefined) lastFrameEnd = waitForFrameEnd();
   });
-  observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+  observer.observe(document, { subtree: true, childList: true, characterData: true });
   window.addEventListener(eventType, recordEventTime, { capture: true, once: true });
 
   /** Resolves to milliseconds, or to null if nothing changed. */
