@@ -9,7 +9,12 @@ function waitForFrameEnd(): Promise<number> {
   });
 }
 
-/** Times the next `eventType` event up to the last frame that changes text or elements. */
+/** False for an empty view, such as the double-tap guard that a timer removes after a sheet has opened. */
+function changesText({ type, addedNodes, removedNodes }: MutationRecord): boolean {
+  return type === 'characterData' || [...addedNodes, ...removedNodes].some((node) => node.textContent);
+}
+
+/** Times the next `eventType` event up to the last frame that changes text. */
 export function startFrameTimer(eventType: string) {
   let eventTime: number | undefined;
   let lastFrameEnd: Promise<number> | undefined;
@@ -18,8 +23,8 @@ export function startFrameTimer(eventType: string) {
     eventTime = performance.now();
   }
 
-  const observer = new MutationObserver(() => {
-    if (eventTime !== undefined) lastFrameEnd = waitForFrameEnd();
+  const observer = new MutationObserver((records) => {
+    if (eventTime !== undefined && records.some(changesText)) lastFrameEnd = waitForFrameEnd();
   });
   observer.observe(document, { subtree: true, childList: true, characterData: true });
   window.addEventListener(eventType, recordEventTime, { capture: true, once: true });
