@@ -48,7 +48,7 @@ function describeUpfrontStage(stage: Stage, cpfMinimumBalance: number): string {
     stage.fromCpf >= 1 && `CPF pays ${formatMoney(stage.fromCpf)}`,
     stage.due.definition.isCpfBlocked && 'cash only',
     stage.due.cashFirst > 0 &&
-      stage.fromCash >= 1 &&
+      stage.fromCpf === 0 &&
       stage.cpfBalance > cpfMinimumBalance &&
       'CPF may pay instead',
     stage.isShort && `short by ${formatMoney(Math.max(1, stage.shortfall))}`,

@@ -1,4 +1,4 @@
-import { splitInstalment } from '../../domain';
+import { determineRepayment, splitInstalment } from '../../domain';
 import { formatCount, formatMoney, formatPercent } from '../../format/number';
 import { describeCpfCap } from './describeCpfCap';
 import { describeTenureCut } from './explainMaxLoan';
@@ -8,7 +8,8 @@ export function explainInstalment(source: ExplanationSource): Explanation {
   const { plan } = source;
   const { cpf, loanTerms } = plan.assessment;
   const heading = { title: 'Monthly instalment', value: plan.monthlyInstalment };
-  if (plan.loanAmount === 0) {
+  const repayment = determineRepayment(plan);
+  if (!repayment) {
     return {
       ...heading,
       summary: 'There is no loan, so there is nothing to repay.',
@@ -40,7 +41,7 @@ export function explainInstalment(source: ExplanationSource): Explanation {
     notes: keepPresent([
       describeTenureCut(source),
       plan.drawdowns.length > 1 &&
-        'The loan is paid out in stages, so the instalment starts low and rises. The Schedule shows each step.',
+        `The loan is paid out in stages, so the instalment starts low and rises to ${formatMoney(repayment.peakInstalment)}. The Schedule shows each step.`,
       loanTerms.stressRatePct > plan.ratePct &&
         `Your income is tested at ${formatPercent(loanTerms.stressRatePct)}, where the instalment is ${formatMoney(plan.stressInstalment)}.`,
     ]),

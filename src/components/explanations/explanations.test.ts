@@ -67,6 +67,14 @@ describe('the income for full LTV', () => {
   });
 });
 
+describe('explainInstalment', () => {
+  it('gives the highest instalment of a loan that is paid out in stages', () => {
+    expect(explainInstalment(buildPlanSource(PURCHASE_CASES.newLaunch.overrides)).notes[0]).toMatch(
+      /rises to S\$6,500/,
+    );
+  });
+});
+
 describe('explainTdsr', () => {
   it('shows the instalment at the stress rate against the limit', () => {
     expect(listValues(explainTdsr(buildPlanSource({ buyers: [{ monthlyDebt: 500 }] })))).toEqual([
