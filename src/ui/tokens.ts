@@ -11,6 +11,8 @@ const LIGHT_COLORS = {
   neutral: '#C5CAD6',
   scrim: '#0A0E1880',
   thumb: '#FFFFFF',
+  /** Visible on both `thumb` and `surface`, in both themes. */
+  marker: '#737E94',
   primary: '#101828',
   secondary: '#566074',
   accent: '#2447D6',

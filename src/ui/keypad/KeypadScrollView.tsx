@@ -1,10 +1,13 @@
-import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { KeypadLayoutContext, SetKeypadAnchorContext, useKeypad } from './KeypadContext';
 
 /** Room below the edited pill for its hint and slider. */
 const ANCHOR_BOTTOM_MARGIN = 56;
+
+/** Scrolls the enclosing `KeypadScrollView` to show as much of a view as fits, from its top. */
+export const RevealViewContext = createContext<(view: View) => void>(() => {});
 
 interface KeypadScrollViewProps {
   children: ReactNode;
@@ -26,17 +29,23 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
   const [hasSpacer, setHasSpacer] = useState(false);
   if (anchor && !hasSpacer) setHasSpacer(true);
 
-  useEffect(() => {
-    if (!anchor || keypad.height === 0) return;
-    viewportRef.current?.measureInWindow((_viewportX, viewportTop) => {
-      anchor.measureInWindow((_x, anchorTop, _width, anchorHeight) => {
-        const coveredHeight = Math.max(0, anchorTop + anchorHeight + ANCHOR_BOTTOM_MARGIN - keypad.top);
-        const distance = Math.min(coveredHeight, anchorTop - viewportTop);
+  /** Scrolls until the bottom of `view` is above `limitY` and inside the list, but no further than its top allows. */
+  function revealView(view: View, limitY = Infinity) {
+    // `measure` is relative to the root view, as `keypad.top` is.
+    viewportRef.current?.measure((_x, _y, _width, listHeight, _pageX, listTop) => {
+      view.measure((_viewX, _viewY, _viewWidth, viewHeight, _viewPageX, viewTop) => {
+        const hiddenHeight = Math.max(0, viewTop + viewHeight - Math.min(limitY, listTop + listHeight));
+        const distance = Math.min(hiddenHeight, viewTop - listTop);
         if (distance !== 0)
           scrollViewRef.current?.scrollTo({ y: scrollOffset.current + distance, animated: !isMotionReduced });
       });
     });
-  }, [anchor, keypad.top, keypad.height, viewportHeight, isMotionReduced]);
+  }
+
+  const revealAnchor = useEffectEvent(revealView);
+  useEffect(() => {
+    if (anchor && keypad.height > 0) revealAnchor(anchor, keypad.top - ANCHOR_BOTTOM_MARGIN);
+  }, [anchor, keypad.top, keypad.height, viewportHeight]);
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
@@ -62,7 +71,9 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
         onScrollBeginDrag={closeKeypad}
       >
         <SetKeypadAnchorContext value={setAnchor}>
-          <View className="gap-3 px-4 pb-4">{children}</View>
+          <RevealViewContext value={revealView}>
+            <View className="gap-3 px-4 pb-4">{children}</View>
+          </RevealViewContext>
         </SetKeypadAnchorContext>
         <View style={{ height: bottomInset + (hasSpacer ? keypad.height : 0) }} />
       </ScrollView>

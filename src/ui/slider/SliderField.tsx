@@ -18,7 +18,7 @@ export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldP
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const hintLineCount = fontScale > 1 ? 2 : 1;
   return (
-    <View className="pb-1.5">
+    <View className="pb-1">
       <View className="flex-row items-center">
         <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="mr-1 flex-1">
           {inputProps.label}
@@ -34,7 +34,7 @@ export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldP
           color="secondary"
           numberOfLines={hintLineCount}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          className="pointer-events-none -mb-2 -mt-1"
+          className="pointer-events-none -mb-1.5 -mt-1"
           style={{ minHeight: Math.ceil(TEXT_SIZES.caption.lineHeight * fontScale * hintLineCount) }}
         >
           {hint}

@@ -37,14 +37,14 @@ export function SliderTrack({ fraction, markerFraction }: SliderTrackProps) {
         <View className="h-1 overflow-hidden rounded-full bg-muted">
           <View className="h-1 bg-accent" style={createShiftStyle(fraction - 1)} />
         </View>
-        {markerFraction !== null && (
-          <View style={[styles.carrier, createShiftStyle(markerFraction)]}>
-            <View className="-ml-px h-3.5 w-0.5 rounded-full bg-secondary" />
-          </View>
-        )}
         <View style={[styles.carrier, createShiftStyle(fraction)]}>
           <View className="rounded-full bg-thumb" style={styles.thumb} />
         </View>
+        {markerFraction !== null && (
+          <View style={[styles.carrier, createShiftStyle(markerFraction)]}>
+            <View className="-ml-px h-3.5 w-0.5 rounded-full bg-marker" />
+          </View>
+        )}
       </View>
     </View>
   );
