@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe } from 'node:test';
-import { dragSlider, getSlider, getThumb } from './harness/controls';
+import { dragSlider, getSlider, getThumb, tapButton } from './harness/controls';
 import { DISPLAYS } from './harness/displays';
 import { enterValue, getKeypad, getValuePill, typeValue } from './harness/keypad';
 import { getSummaryCard, switchToGroup } from './harness/planner';
@@ -123,4 +123,13 @@ describe('the keypad', () => {
 
     assert.equal(await getValueText(page, 'Interest rate'), '1.68%');
   });
+});
+
+testApp('a group that opens below the screen scrolls into view', {}, async (page) => {
+  await tapButton(page, 'Funds');
+
+  const summary = await getBox(getSummaryCard(page));
+  const header = await getBox(page.getByRole('button', { name: 'Funds', exact: true }));
+
+  assert.equal(Math.round(header.y - (summary.y + summary.height)), 12);
 });

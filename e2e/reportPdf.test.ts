@@ -1,23 +1,16 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Page } from 'playwright-core';
-import { BUILD_DIRECTORY } from '../scripts/paths';
 import { BUILT_IN_RULE_SET } from '../src/domain';
 import { SECTION_TITLES } from '../src/features/report/model/report';
 import { LARGEST_PURCHASE } from '../test/cases/largestPurchase';
 import { PURCHASE_CASES } from '../test/cases/purchaseCases';
 import { SAMPLE_PREPARED_BY } from '../test/samplePreparedBy';
-import { tapButton } from './harness/controls';
+import { printSharedReport } from './harness/printSharedReport';
 import { seedOpenProfile } from './harness/seedOpenProfile';
 import { testApp } from './harness/testApp';
 
-/** The PDFs stay here, for a person to look at. */
-const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'reports');
 const MARKUP_NAME = '<img src=x> & "陈/..\\伟"';
-/** A4 less its margins, in CSS pixels. */
-const PRINTABLE_WIDTH_PX = Math.floor(((595 - 2 * 40) * 96) / 72);
 /** A page with only its page number has fewer. */
 const MIN_PAGE_WORD_COUNT = 30;
 
@@ -33,28 +26,6 @@ const SEEDS = {
     ruleSet: { ...BUILT_IN_RULE_SET, tdsrCap: 0.6 },
   },
 };
-
-/** Taps Share, and prints the document that the preview hands over. */
-async function printSharedReport(page: Page, outputName: string) {
-  await tapButton(page, 'Report');
-  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')]);
-
-  const documentPage = await page.context().newPage();
-  const requestedUrls: string[] = [];
-  documentPage.on('request', (request) => requestedUrls.push(request.url()));
-  await documentPage.setViewportSize({ width: PRINTABLE_WIDTH_PX, height: 1_000 });
-  await documentPage.emulateMedia({ media: 'print' });
-  await documentPage.setContent(readFileSync(await download.path(), 'utf8'));
-  const pdfPath = path.join(OUTPUT_DIRECTORY, `${outputName}.pdf`);
-  await documentPage.pdf({ path: pdfPath, preferCSSPageSize: true });
-
-  // -raw keeps glyphs of a fallback font on their line. Every page ends with a form feed.
-  const pageTexts = execFileSync('pdftotext', ['-raw', pdfPath, '-'], { encoding: 'utf8' })
-    .split('\f')
-    .slice(0, -1)
-    .map((pageText) => pageText.replace(/\s+/g, ' '));
-  return { documentPage, pdfPath, pageTexts, requestedUrls, fileName: download.suggestedFilename() };
-}
 
 /** The amounts and percentages in the Planner's summary. */
 async function readPlannerFigures(page: Page): Promise<string[]> {
