@@ -130,3 +130,19 @@ testApp('the second tap of a double tap on Save does not dismiss the name dialog
 
   assert.ok(await page.getByRole('dialog', { name: 'Save profile' }).isVisible());
 });
+
+testApp('the second tap of a double tap on Close does not reach the tab bar', {}, async (page) => {
+  await tapButton(page, /^BSD/);
+  const closeButton = page.getByRole('button', { name: 'Close', exact: true });
+  const { x, y, width, height } = await getBox(closeButton);
+  const point = { x: x + width - 10, y: y + height - 10 };
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+
+  await page.touchscreen.tap(point.x, point.y);
+  await closeButton.waitFor({ state: 'detached' });
+  await page.touchscreen.tap(point.x, point.y);
+  await page.clock.runFor(1_000);
+
+  assert.ok(await page.getByRole('heading', { name: 'New profile' }).isVisible());
+});

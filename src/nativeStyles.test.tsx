@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { Platform } from 'react-native';
 import { colorScheme, getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
-import { buildProfile } from '../test/buildProfile';
+import { buildProfiles } from '../test/buildProfile';
 import { renderApp } from '../test/renderApp';
-import { openKeypad, openTab, pressButton } from '../test/userActions';
+import { openTab, pressButton, pressByRole } from '../test/userActions';
 import { COLORS } from './ui/tokens';
 
 // In every other test a class name yields no style, and the browser uses real CSS. These tests compile the
@@ -19,14 +19,20 @@ const NATIVE_CSS = execFileSync(
   },
 );
 
+async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
 async function visitScreens() {
-  for (const title of ['Property', 'Loan', 'Funds', 'Costs']) await pressButton(title);
-  await openKeypad('Price');
-  await pressButton('Done');
-  await pressButton(/^Max loan/);
-  await pressButton('Close');
-  for (const name of ['Schedule', 'Profiles', 'Settings', 'Planner']) await openTab(name);
-  await pressButton('Report');
+  await pressButtons('Property', 'Loan', 'Funds', 'Costs', /^Price, /, 'Done', 'Save As', 'Cancel');
+  await pressButtons(/^Max loan/, 'Close', /^Affordable, /, 'Close', 'Report', 'Close');
+  await pressButtons(/^Sale worksheet, /, /^Sale date, /, 'Cancel', 'Back');
+  await openTab('Schedule');
+  for (const name of ['Funds', 'Instalments']) await pressByRole('tab', name);
+  await openTab('Profiles');
+  await pressButtons('Compare', 'Back');
+  await openTab('Settings');
+  await pressButtons(/^Buyer’s stamp duty/, 'Back', /^Prepared by/, 'Back', /^About/);
 }
 
 beforeEach(() => {
@@ -47,7 +53,7 @@ describe('the native styles', () => {
   });
 
   it('use no class that a phone ignores', async () => {
-    await renderApp({ profiles: [buildProfile()] });
+    await renderApp({ profiles: buildProfiles(2) });
 
     await visitScreens();
 

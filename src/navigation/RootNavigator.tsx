@@ -41,7 +41,12 @@ export function RootNavigator() {
         <Stack.Screen name="RuleGroup" component={RuleGroupScreen} />
         <Stack.Screen name="PreparedBy" component={PreparedByScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="SaleWorksheet" component={SaleWorksheetScreen} />
+        <Stack.Screen
+          name="SaleWorksheet"
+          component={SaleWorksheetScreen}
+          // From iOS 26 a rightward drag anywhere goes back by default, which competes with the sliders.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Report" component={ReportScreen} options={{ presentation: 'modal' }} />
       </Stack.Navigator>
     </NavigationContainer>

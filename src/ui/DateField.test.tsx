@@ -5,6 +5,7 @@ import { createFakeServices } from '../../test/createFakeServices';
 import { pickDate, pressButton, pressByRole } from '../../test/userActions';
 import { ServicesContext } from '../services/ServicesContext';
 import { DateField } from './DateField';
+import { KeypadProvider } from './keypad/KeypadProvider';
 import { OverlayProvider } from './overlay/OverlayProvider';
 
 function renderDateField(props = {}) {
@@ -13,9 +14,11 @@ function renderDateField(props = {}) {
     <ServicesContext value={createFakeServices()}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <OverlayProvider>
-            <DateField label="Date" value="2027-01-10" onChange={onChange} {...props} />
-          </OverlayProvider>
+          <KeypadProvider>
+            <OverlayProvider>
+              <DateField label="Date" value="2027-01-10" onChange={onChange} {...props} />
+            </OverlayProvider>
+          </KeypadProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>,

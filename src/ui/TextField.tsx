@@ -1,5 +1,5 @@
-import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type Ref } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from './tokens';
 import { useColors } from './useColors';
@@ -14,6 +14,10 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 export function TextField({ label, error, onBlur, ...props }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   const focusBorderClassName = isFocused ? 'border-accent' : 'border-transparent';
   return (
     <View className="gap-1.5">
@@ -40,7 +44,7 @@ export function TextField({ label, error, onBlur, ...props }: TextFieldProps) {
         }}
       />
       {error ? (
-        <Text role="alert" aria-live="polite" size="label" color="danger">
+        <Text role="alert" size="label" color="danger">
           {error}
         </Text>
       ) : null}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildPlanInput } from '../../../test/buildPlanInput';
 import { buildProfile, buildProfiles } from '../../../test/buildProfile';
 import { createSqliteFile } from '../../../test/createSqliteFile';
@@ -116,6 +117,14 @@ describe('Save As', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
     expect(await readSavedPrices(services)).toEqual([]);
+  });
+
+  it('announces a refusal to a screen reader', async () => {
+    await renderApp();
+
+    await saveAs('');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a name.');
   });
 
   it('keeps one profile when a duplicate name is overwritten', async () => {

@@ -14,6 +14,7 @@ import { RuleDateFooter } from '../../components/RuleDateFooter';
 import { SaleWorksheetLink } from '../../components/sale/SaleWorksheetLink';
 import { useProfileName } from '../../storage';
 import { HeaderAction } from '../../ui/HeaderAction';
+import { useKeypad } from '../../ui/keypad/KeypadContext';
 import { KeypadScrollView } from '../../ui/keypad/KeypadScrollView';
 import { Screen } from '../../ui/Screen';
 import { BuyerFields } from './inputs/BuyerFields';
@@ -32,13 +33,21 @@ import { SummaryCard } from './summary/SummaryCard';
 export function PlannerScreen() {
   const navigation = useNavigation();
   const profileName = useProfileName();
+  const { closeKeypad } = useKeypad();
+
+  function openReport() {
+    // The report is built as it mounts, so a pending entry must be committed first.
+    closeKeypad();
+    navigation.navigate('Report');
+  }
+
   return (
     <Screen
       title={profileName ?? 'New profile'}
       actions={
         <>
           <SaveActions />
-          <HeaderAction glyph={FileText} label="Report" onPress={() => navigation.navigate('Report')} />
+          <HeaderAction glyph={FileText} label="Report" onPress={openReport} />
         </>
       }
     >

@@ -105,6 +105,7 @@ describe('the keypad', () => {
       () => fireEvent(screen.getByText('New profile'), 'startShouldSetResponderCapture'),
     ],
     ['the back button', ({ backButton }) => act(() => void backButton.press())],
+    ['the opening of a sheet', () => pressButton(/^BSD/).then(() => pressButton('Close'))],
     ['a change of tab', () => openTab('Settings').then(() => openTab('Planner'))],
   ])('closes and clamps on %s', async (_, dismissKeypad) => {
     const services = await openPriceKeypad();
@@ -114,6 +115,15 @@ describe('the keypad', () => {
 
     expect(queryKeypad()).toBeNull();
     expect(getPill('Price')).toHaveTextContent('S$100,000');
+  });
+
+  it('gives the report its clamped value', async () => {
+    const { printer } = await openPriceKeypad();
+    await typeKeys('5');
+
+    await pressButton('Report');
+
+    expect(printer.calls[0].html).toContain('Private resale at S$100,000');
   });
 
   it('clamps the first field when a second one opens', async () => {

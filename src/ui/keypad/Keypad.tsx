@@ -80,6 +80,8 @@ export function Keypad({ session, onDone, onFrameChange }: KeypadProps) {
       <View
         role="group"
         aria-label={`Keypad for ${label}`}
+        // Fabric otherwise mounts the keys beside this view, and VoiceOver's escape gesture never reaches it.
+        collapsable={false}
         onAccessibilityEscape={onDone}
         className="gap-1.5 rounded-t-card border-t border-border bg-surface px-3 pt-2.5"
         style={{ paddingBottom: Math.max(insets.bottom, 10), boxShadow: SHADOWS.floating }}

@@ -1,11 +1,15 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useKeypad } from '../keypad/KeypadContext';
 import { TRANSITION_DURATION_MS } from '../tokens';
 import { useBackButton } from '../useBackButton';
 import { useTransitionProgress } from '../useTransitionProgress';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { OpenOverlayContext, OverlayLayerContext, type OpenOverlay } from './OverlayContext';
+
+// A closing overlay takes touches and ignores them, so that the second tap of a double tap reaches nothing below it.
+const styles = StyleSheet.create({ closingLayer: { pointerEvents: 'box-only' } });
 
 interface Overlay {
   id: number;
@@ -28,8 +32,10 @@ function OverlayLayer({
   return (
     <View
       aria-hidden={!isTopmost}
+      // Fabric otherwise flattens this view, and VoiceOver's escape gesture never reaches it.
+      collapsable={false}
       onAccessibilityEscape={dismiss}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closingLayer]}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={dismiss} className="flex-1 bg-scrim" />
@@ -49,6 +55,7 @@ function OverlayLayer({
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const lastId = useRef(0);
+  const { closeKeypad } = useKeypad();
 
   const openOverlay: OpenOverlay = (render) =>
     new Promise((resolve) => {
@@ -67,13 +74,22 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       };
       const overlay = { id, content: render(close), dismiss: () => close(), isOpen: true };
       Keyboard.dismiss();
+      // The keypad is drawn above the overlays.
+      closeKeypad();
       setOverlays((current) => [...current, overlay]);
     });
 
   const topmostOverlay = overlays.filter(({ isOpen }) => isOpen).at(-1);
+  const hasOpenOverlay = topmostOverlay !== undefined;
   return (
     <OpenOverlayContext value={openOverlay}>
-      <View aria-hidden={topmostOverlay !== undefined} collapsable={false} className="flex-1">
+      <View
+        aria-hidden={hasOpenOverlay}
+        collapsable={false}
+        // On a phone, a second tap can land here before the overlay's native views are mounted.
+        onStartShouldSetResponderCapture={hasOpenOverlay ? () => true : undefined}
+        className="flex-1"
+      >
         {children}
       </View>
       {overlays.map((overlay) => (

@@ -1,10 +1,8 @@
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { BUYER_FIELDS, HOUSEHOLD_FIELDS } from '../../../components/inputs/buyerFields';
 import { addBuyer, MAX_BUYER_COUNT, removeBuyer } from '../../../domain';
-import { usePlanSelector } from '../../../storage';
 import { Button } from '../../../ui/Button';
 import { Divider } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
@@ -13,20 +11,19 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { useInputEditor } from '../useInputEditor';
 import { FieldList } from './FieldList';
+import { useSelectedBuyer } from './useSelectedBuyer';
 
 /** Above this count the tabs show only their numbers. */
 const MAX_NAMED_TAB_COUNT = 2;
 
 export function BuyerFields() {
-  const buyerCount = usePlanSelector(({ input }) => input.buyers.length);
-  const [selectedIndex, setSelectedIndex] = useState(0);
-  const buyerIndex = Math.min(selectedIndex, buyerCount - 1);
+  const { buyerCount, buyerIndex, selectBuyer } = useSelectedBuyer();
   const { applyEdit } = useInputEditor();
   const { askConfirmation } = useDialogs();
 
   function addAndSelectBuyer() {
     applyEdit(({ input }) => addBuyer(input));
-    setSelectedIndex(buyerCount);
+    selectBuyer(buyerCount);
   }
 
   async function removeSelectedBuyer() {
@@ -70,7 +67,7 @@ export function BuyerFields() {
                 accessibilityLabel="Buyers"
                 options={tabs}
                 value={buyerIndex}
-                onChange={setSelectedIndex}
+                onChange={selectBuyer}
               />
             </View>
             <IconButton

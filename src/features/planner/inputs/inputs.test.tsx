@@ -1,6 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildPlanInput } from '../../../../test/buildPlanInput';
+import { buildProfiles } from '../../../../test/buildProfile';
+import { saveAs } from '../../../../test/profileActions';
 import { renderApp, renderAppWithInput } from '../../../../test/renderApp';
-import { dragSlider, enterValue, getPill, pressButton, pressByRole } from '../../../../test/userActions';
+import {
+  dragSlider,
+  enterValue,
+  getPill,
+  openTab,
+  pressButton,
+  pressByRole,
+} from '../../../../test/userActions';
 import { BUILT_IN_RULE_SET, INPUT_RANGES, planInputSchema } from '../../../domain';
 
 function readStoredInput({ persistence }) {
@@ -114,6 +124,27 @@ describe('the buyers', () => {
     await enterValue('Age', '28');
 
     expect(readStoredInput(services).buyers.map(({ age }) => age)).toEqual([35, 28]);
+  });
+
+  it('start from the first when another profile is opened', async () => {
+    const input = buildPlanInput({ buyers: [{}, {}] });
+    const profiles = buildProfiles(2, input);
+    await renderApp({ profiles, draft: { profileId: profiles[0].id, input } });
+    await pressByRole('tab', 'Buyer 2');
+    await openTab('Profiles');
+
+    await pressButton(/^Client 2, /);
+
+    expect(screen.getByRole('tab', { name: 'Buyer 1' })).toBeSelected();
+  });
+
+  it('keep the selected buyer when the profile is first saved', async () => {
+    await renderAppWithInput({ buyers: [{}, {}] });
+    await pressByRole('tab', 'Buyer 2');
+
+    await saveAs('Client A');
+
+    expect(screen.getByRole('tab', { name: 'Buyer 2' })).toBeSelected();
   });
 
   it('number at most four', async () => {
