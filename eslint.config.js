@@ -1,4 +1,4 @@
-const { existsSync, readdirSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
@@ -27,7 +27,7 @@ const layerZones = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]
 }));
 
 const featuresDirectory = path.join(__dirname, 'src/features');
-const featureZones = (existsSync(featuresDirectory) ? readdirSync(featuresDirectory) : []).map((feature) => ({
+const featureZones = readdirSync(featuresDirectory).map((feature) => ({
   target: `src/features/${feature}`,
   from: 'src/features',
   except: [feature],

@@ -18,7 +18,7 @@ export function typeProfileName(name: string) {
   fireEvent.changeText(screen.getByLabelText('Profile name'), name);
 }
 
-export async function saveAs(name: string) {
+export async function saveProfileAs(name: string) {
   await pressButton('Save As');
   typeProfileName(name);
   await answerDialog('Save');

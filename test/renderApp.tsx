@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import type { Services } from '../src/services/Services';
 import { buildPlanInput, type PlanInputOverrides } from './buildPlanInput';
@@ -10,10 +10,15 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Starts the whole app on `services`. Call `screen.unmount()` and then this again to restart it. */
+/** Starts the whole app on `services`. */
 export async function startApp(services: Services) {
   render(<App services={services} />);
   await advanceTime();
+}
+
+export async function restartApp(services: Services) {
+  screen.unmount();
+  await startApp(services);
 }
 
 /** Starts the whole app on fake services that hold `storedData`. */

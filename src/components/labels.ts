@@ -1,11 +1,13 @@
-import type {
-  AffordabilityStatus,
-  ChargeKind,
-  LoanLimitKind,
-  PlanInput,
-  Property,
-  Residency,
+import {
+  convertFractionToPct,
+  type AffordabilityStatus,
+  type ChargeKind,
+  type LoanLimitKind,
+  type PlanInput,
+  type Property,
+  type Residency,
 } from '../domain';
+import { formatPercent } from '../format/number';
 
 export const STATUS_LABELS: Record<AffordabilityStatus, string> = {
   AFFORDABLE: 'Affordable',
@@ -35,6 +37,9 @@ export const LOAN_CAP_REASONS: Record<LoanLimitKind, string> = {
   AFTER_CPF: 'the most that HDB lends after your CPF is used',
 };
 
+/** By the count of properties already owned. */
+export const PROPERTY_ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth'];
+
 const PROPERTY_LABELS: Record<Property['type'], Record<Property['saleType'], string>> = {
   HDB: { RESALE: 'HDB resale', NEW: 'New HDB flat' },
   EC: { RESALE: 'EC resale', NEW: 'New EC' },
@@ -43,4 +48,9 @@ const PROPERTY_LABELS: Record<Property['type'], Record<Property['saleType'], str
 
 export function describeProperty({ property }: PlanInput): string {
   return PROPERTY_LABELS[property.type][property.saleType];
+}
+
+/** "55%" for a rule that is stored as 0.55. */
+export function formatFraction(fraction: number): string {
+  return formatPercent(convertFractionToPct(fraction));
 }

@@ -1,8 +1,6 @@
 export * from './cpf/cpfPosition';
 export * from './cpf/splitInstalment';
 export * from './loan/amortisation';
-export type { Drawdown } from './loan/drawdowns';
-export { calculateInstalment, MONTHS_PER_YEAR } from './loan/instalment';
 export * from './loan/repayment';
 export type { ServicingTest } from './loan/servicingRatio';
 export * from './numericRange';
@@ -35,4 +33,3 @@ export type { AbsdRefund, AbsdRemission } from './stamp-duty/absd';
 export * from './suggestions/listSuggestions';
 export { calculateOutcome, type Outcome } from './suggestions/outcome';
 export * from './suggestions/planAboveMaxPrice';
-export type { SuggestionKind } from './suggestions/proposals';

@@ -49,7 +49,6 @@ export interface Sharing {
 
 export interface MailDraft {
   subject: string;
-  body?: string;
   attachmentUri: string;
 }
 

@@ -7,7 +7,7 @@ jest.mock('expo-mail-composer', () => ({
   isAvailableAsync: jest.fn(),
 }));
 
-const DRAFT = { subject: 'Client A', body: 'Attached.', attachmentUri: 'file:///cache/a.pdf' };
+const DRAFT = { subject: 'Client A', attachmentUri: 'file:///cache/a.pdf' };
 
 it('reports that no mail account is set up', async () => {
   isAvailableAsync.mockResolvedValue(false);
@@ -22,7 +22,7 @@ it('attaches the file to the draft', async () => {
 
   expect(composeAsync).toHaveBeenLastCalledWith({
     subject: 'Client A',
-    body: 'Attached.',
+
     attachments: ['file:///cache/a.pdf'],
   });
 });

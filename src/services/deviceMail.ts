@@ -3,8 +3,8 @@ import type { Mail } from './Services';
 
 export const deviceMail: Mail = {
   isAvailable: () => isAvailableAsync(),
-  async composeDraft({ subject, body, attachmentUri }) {
-    const { status } = await composeAsync({ subject, body, attachments: [attachmentUri] });
+  async composeDraft({ subject, attachmentUri }) {
+    const { status } = await composeAsync({ subject, attachments: [attachmentUri] });
     return status === MailComposerStatus.CANCELLED ? 'CANCELLED' : 'CLOSED';
   },
 };

@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { MAX_COMPACT_FONT_SCALE, SHADOWS } from './tokens';
 import { Touchable } from './Touchable';
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   label: string;
   /** Replaces an abbreviated `label` for a screen reader. */

@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { useOpenOverlay } from './overlay/OverlayContext';
-import { Sheet } from './overlay/Sheet';
+import { Sheet, SheetTitle } from './overlay/Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { ValuePill } from './ValuePill';
 
-export interface SelectOption<Value> {
+interface SelectOption<Value> {
   value: Value;
   label: string;
   detail?: string;
@@ -22,15 +22,7 @@ interface SelectFieldProps<Value> {
 
 function SelectSheet<Value extends string>({ label, options, value, onChange }: SelectFieldProps<Value>) {
   return (
-    <Sheet
-      accessibilityLabel={label}
-      closeLabel="Cancel"
-      header={
-        <Text role="heading" size="title" weight="bold">
-          {label}
-        </Text>
-      }
-    >
+    <Sheet accessibilityLabel={label} closeLabel="Cancel" header={<SheetTitle title={label} />}>
       <View role="radiogroup" aria-label={label}>
         {options.map((option) => {
           const isSelected = option.value === value;

@@ -1,6 +1,6 @@
 import type { AbsdRefund, AbsdRemission, Buyer, Plan } from '../../domain';
 import { formatCount, formatMoney, formatPercent } from '../../format/number';
-import { RESIDENCY_LABELS } from '../labels';
+import { PROPERTY_ORDINALS, RESIDENCY_LABELS } from '../labels';
 import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
 
 const REMISSION_NOTES: Record<AbsdRemission, string> = {
@@ -8,8 +8,6 @@ const REMISSION_NOTES: Record<AbsdRemission, string> = {
   FLAT_AT_FIRST_PROPERTY_RATE: 'On an HDB flat, every buyer is charged the first-property rate.',
   MARRIED_FIRST_HOME: 'A married couple with a citizen pays no ABSD when neither owns a property.',
 };
-
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
 function describeDutyBase({ dutyBase, price }: Plan): string {
   return dutyBase > price
@@ -19,7 +17,7 @@ function describeDutyBase({ dutyBase, price }: Plan): string {
 
 function describeBuyerRate({ residency, hasTreatyAbsdRate, propertiesOwned }: Buyer): string {
   const treatyText = hasTreatyAbsdRate && residency !== 'SC' ? ' at the treaty rate' : '';
-  return `${RESIDENCY_LABELS[residency]}${treatyText}, ${ORDINALS[propertiesOwned]} property`;
+  return `${RESIDENCY_LABELS[residency]}${treatyText}, ${PROPERTY_ORDINALS[propertiesOwned]?.toLowerCase()} property`;
 }
 
 function describeRefund(refund: AbsdRefund, { plan, ruleSet }: ExplanationSource): string {

@@ -1,11 +1,6 @@
-import {
-  calculateIncomeForFullLtv,
-  convertFractionToPct,
-  type LoanLimitKind,
-  type Plan,
-  type ServicingTest,
-} from '../../domain';
+import { calculateIncomeForFullLtv, type LoanLimitKind, type Plan, type ServicingTest } from '../../domain';
 import { formatCount, formatDecimal, formatMoney, formatPercent } from '../../format/number';
+import { formatFraction } from '../labels';
 import { describeTenureLimit } from './describeTenureLimit';
 import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
 
@@ -25,7 +20,7 @@ function describeServicingLimit({ cap, income, debt }: ServicingTest, debtLabel:
   if (plan.tenureYears === 0) return 'There is no tenure over which to repay';
   const debtText = debt > 0 ? `, less ${formatMoney(debt)} of ${debtLabel}` : '';
   const rateText = formatPercent(plan.assessment.loanTerms.stressRatePct);
-  return `${formatPercent(convertFractionToPct(cap))} of ${formatMoney(income)} a month${debtText}, tested at ${rateText} over ${formatCount(plan.tenureYears, 'year')}`;
+  return `${formatFraction(cap)} of ${formatMoney(income)} a month${debtText}, tested at ${rateText} over ${formatCount(plan.tenureYears, 'year')}`;
 }
 
 function listLoanLimits({ plan, ruleSet }: ExplanationSource): LoanLimit[] {
@@ -82,7 +77,7 @@ export function describeLtvTier(source: ExplanationSource): string {
   const { purchase, loanTerms, cpf } = plan.assessment;
   const limitText = `The loan-to-value (LTV) limit is ${formatPercent(plan.ltvLimitPct)}`;
   if (purchase.isHdbLoan) {
-    const fullLtvText = formatPercent(convertFractionToPct(ruleSet.hdbLtv));
+    const fullLtvText = formatFraction(ruleSet.hdbLtv);
     return cpf.leaseFactor < 1
       ? `${limitText}, not HDB’s usual ${fullLtvText}, because the lease is short for your age.`
       : `${limitText} for an HDB loan.`;

@@ -1,5 +1,6 @@
-import { convertFractionToPct, type ServicingTest } from '../../domain';
+import type { ServicingTest } from '../../domain';
 import { formatMoney, formatPercent, formatRatio } from '../../format/number';
+import { formatFraction } from '../labels';
 import { describeIncomeForFullLtv } from './explainMaxLoan';
 import { keepPresent, type Explanation, type ExplanationRow, type ExplanationSource } from './explanation';
 
@@ -19,7 +20,7 @@ function describeIncome({ plan, ruleSet }: ExplanationSource): string {
 function listRatioRows(source: ExplanationSource, test: ServicingTest, debtLabel: string): ExplanationRow[] {
   const { plan } = source;
   const { stressRatePct } = plan.assessment.loanTerms;
-  const capText = formatPercent(convertFractionToPct(test.cap));
+  const capText = formatFraction(test.cap);
   return [
     {
       label: `Instalment at ${formatPercent(stressRatePct)}`,
@@ -38,7 +39,7 @@ function listRatioRows(source: ExplanationSource, test: ServicingTest, debtLabel
 
 function describeResult(test: ServicingTest, isPassed: boolean, paymentsLabel: string): string {
   if (test.income === 0) return 'With no income there is no ratio, and no lender will lend.';
-  const capText = formatPercent(convertFractionToPct(test.cap));
+  const capText = formatFraction(test.cap);
   return `${paymentsLabel} may take up to ${capText} of your income. ${isPassed ? 'You pass.' : 'Yours take more, even with no new loan.'}`;
 }
 

@@ -2,7 +2,7 @@ import { INPUT_RANGES, isCitizen, isCpfMember, isOfRetirementAge, residencySchem
 import { formatPercent } from '../../format/number';
 import { RESIDENCY_LABELS } from '../labels';
 import { bindBuyer } from './bindings';
-import { showIf, type InputField } from './inputField';
+import { choosePlacement, type InputField } from './inputField';
 
 /** Shown once for each buyer. */
 export const BUYER_FIELDS: InputField[] = [
@@ -42,7 +42,7 @@ export const BUYER_FIELDS: InputField[] = [
     kind: 'switch',
     label: 'Treaty stamp duty rate',
     ...bindBuyer('hasTreatyAbsdRate'),
-    getPlacement: ({ buyer }) => showIf(!isCitizen(buyer)),
+    getPlacement: ({ buyer }) => choosePlacement(!isCitizen(buyer)),
     getHint: () => 'For US nationals, and nationals or PRs of Iceland, Liechtenstein, Norway or Switzerland',
   },
   {
@@ -74,7 +74,8 @@ export const BUYER_FIELDS: InputField[] = [
     isEssential: true,
     ...bindBuyer('monthlyHousingDebt'),
     // A restored file may hold an instalment with no loan. It counts, so it shows.
-    getPlacement: ({ buyer }) => showIf(buyer.housingLoansOutstanding > 0 || buyer.monthlyHousingDebt > 0),
+    getPlacement: ({ buyer }) =>
+      choosePlacement(buyer.housingLoansOutstanding > 0 || buyer.monthlyHousingDebt > 0),
     getHint: () => 'Each month, on the loans counted above',
   },
   {
@@ -85,7 +86,7 @@ export const BUYER_FIELDS: InputField[] = [
     isEssential: true,
     ...bindBuyer('cpfRetirementBalance'),
     getPlacement: ({ buyer, ruleSet }) =>
-      showIf(isCpfMember(buyer) && (isOfRetirementAge(buyer, ruleSet) || buyer.propertiesOwned > 0)),
+      choosePlacement(isCpfMember(buyer) && (isOfRetirementAge(buyer, ruleSet) || buyer.propertiesOwned > 0)),
     getHint: () => 'Special Account or Retirement Account',
   },
   {
@@ -118,7 +119,7 @@ export const HOUSEHOLD_FIELDS: InputField[] = [
     label: 'Married couple',
     getValue: ({ input }) => input.isMarriedCouple,
     setValue: ({ input }, isMarriedCouple) => ({ ...input, isMarriedCouple }),
-    getPlacement: ({ input }) => showIf(input.buyers.length === 2),
+    getPlacement: ({ input }) => choosePlacement(input.buyers.length === 2),
     getHint: () => 'Can lower or refund stamp duty',
   },
   {
@@ -127,7 +128,7 @@ export const HOUSEHOLD_FIELDS: InputField[] = [
     getValue: ({ input }) => input.hasFamilyOccupier,
     setValue: ({ input }, hasFamilyOccupier) => ({ ...input, hasFamilyOccupier }),
     getPlacement: ({ input, plan }) =>
-      showIf(input.buyers.length === 1 && plan.assessment.purchase.isSubsidised),
+      choosePlacement(input.buyers.length === 1 && plan.assessment.purchase.isSubsidised),
     getHint: () => 'A spouse, child or parent is on the application',
   },
 ];

@@ -13,7 +13,7 @@ import {
 import { LOAN_FIELDS } from './loanFields';
 import { PROPERTY_FIELDS } from './propertyFields';
 
-export interface InputDescription {
+interface InputDescription {
   label: string;
   text: string;
   /** Set for a value that is estimated or follows another: "estimate". */

@@ -2,7 +2,7 @@ import { INPUT_RANGES, isOfRetirementAge, updateGroup } from '../../domain';
 import { formatMoney, formatPercent } from '../../format/number';
 import { describeDueDate } from '../stageText';
 import { bindGroup } from './bindings';
-import { showIf, type FieldContext, type FieldOption, type InputField } from './inputField';
+import { choosePlacement, type FieldContext, type FieldOption, type InputField } from './inputField';
 
 function hasMember({ plan }: FieldContext): boolean {
   return plan.assessment.purchase.members.length > 0;
@@ -40,7 +40,7 @@ export const FUNDS_FIELDS: InputField[] = [
     range: INPUT_RANGES.cpfAmount,
     isEssential: true,
     ...bindGroup('funds', 'cpfOA'),
-    getPlacement: (context) => showIf(hasMember(context)),
+    getPlacement: (context) => choosePlacement(hasMember(context)),
     getHint: ({
       plan: {
         assessment: { cpf },
@@ -56,7 +56,7 @@ export const FUNDS_FIELDS: InputField[] = [
     unit: 'money',
     range: INPUT_RANGES.grants,
     ...bindGroup('funds', 'grants'),
-    getPlacement: ({ plan }) => showIf(plan.assessment.purchase.isSubsidised),
+    getPlacement: ({ plan }) => choosePlacement(plan.assessment.purchase.isSubsidised),
     getHint: ({ plan }) =>
       plan.assessment.purchase.hasCitizen
         ? 'In total; they pay only the price'
@@ -76,7 +76,7 @@ export const FUNDS_FIELDS: InputField[] = [
     getOptions: listStageOptions,
     ...bindGroup('funds', 'otherFundsStageId'),
     getValue: ({ plan }) => plan.assessment.cash.otherFundsStageId,
-    getPlacement: ({ input }) => showIf(input.funds.otherFunds > 0),
+    getPlacement: ({ input }) => choosePlacement(input.funds.otherFunds > 0),
   },
   {
     kind: 'number',
@@ -92,7 +92,7 @@ export const FUNDS_FIELDS: InputField[] = [
     unit: 'money',
     range: INPUT_RANGES.cpfAmount,
     ...bindGroup('funds', 'cpfRefundFromSale'),
-    getPlacement: (context) => showIf(hasMember(context)),
+    getPlacement: (context) => choosePlacement(hasMember(context)),
     getHint: ({
       plan: {
         assessment: { cpf },
@@ -110,7 +110,7 @@ export const FUNDS_FIELDS: InputField[] = [
     getValue: ({ plan }) => plan.assessment.cash.saleStageId,
     getPlacement: (context) => {
       const { saleProceeds, cpfRefundFromSale } = context.input.funds;
-      return showIf(saleProceeds > 0 || (cpfRefundFromSale > 0 && hasMember(context)));
+      return choosePlacement(saleProceeds > 0 || (cpfRefundFromSale > 0 && hasMember(context)));
     },
   },
   {
@@ -120,7 +120,7 @@ export const FUNDS_FIELDS: InputField[] = [
     range: INPUT_RANGES.cpfMonthlyContribution,
     ...bindGroup('funds', 'cpfMonthlyContribution'),
     getValue: ({ plan }) => Math.round(plan.assessment.cpf.monthlyContribution),
-    getPlacement: (context) => showIf(hasMember(context), 'MORE'),
+    getPlacement: (context) => choosePlacement(hasMember(context), 'MORE'),
     getHint: ({ input }) =>
       input.funds.cpfMonthlyContribution === null
         ? 'Paid into the OA; estimated from salary and age'
@@ -138,7 +138,7 @@ export const FUNDS_FIELDS: InputField[] = [
     unit: 'money',
     range: INPUT_RANGES.cpfAmount,
     ...bindGroup('funds', 'cpfTopUp'),
-    getPlacement: (context) => showIf(hasMember(context), 'MORE'),
+    getPlacement: (context) => choosePlacement(hasMember(context), 'MORE'),
     getHint: ({
       input,
       plan: {
@@ -156,7 +156,7 @@ export const FUNDS_FIELDS: InputField[] = [
     range: INPUT_RANGES.cpfAmount,
     ...bindGroup('funds', 'cpfWithdrawal'),
     getPlacement: ({ plan, ruleSet }) =>
-      showIf(
+      choosePlacement(
         plan.assessment.purchase.members.some((member) => isOfRetirementAge(member, ruleSet)),
         'MORE',
       ),
@@ -176,7 +176,7 @@ export const FUNDS_FIELDS: InputField[] = [
     unit: 'money',
     range: INPUT_RANGES.cpfAmount,
     ...bindGroup('funds', 'cpfReserve'),
-    getPlacement: (context) => showIf(hasMember(context), 'MORE'),
+    getPlacement: (context) => choosePlacement(hasMember(context), 'MORE'),
     getHint: (context) =>
       isBankLoan(context)
         ? 'OA savings left out of this purchase'
@@ -188,7 +188,7 @@ export const FUNDS_FIELDS: InputField[] = [
     unit: 'money',
     range: INPUT_RANGES.cashAmount,
     ...bindGroup('funds', 'pledgedDeposits'),
-    getPlacement: (context) => showIf(isBankLoan(context), 'MORE'),
+    getPlacement: (context) => choosePlacement(isBankLoan(context), 'MORE'),
     getHint: () => 'Locked with the bank as income; not spent',
   },
   {
@@ -197,7 +197,7 @@ export const FUNDS_FIELDS: InputField[] = [
     unit: 'money',
     range: INPUT_RANGES.cashAmount,
     ...bindGroup('funds', 'unpledgedAssets'),
-    getPlacement: (context) => showIf(isBankLoan(context), 'MORE'),
+    getPlacement: (context) => choosePlacement(isBankLoan(context), 'MORE'),
     getHint: ({ ruleSet }) =>
       `Shown to the bank, which counts ${formatPercent(ruleSet.unpledgedAssetWeightPct)}; not spent`,
   },

@@ -71,7 +71,7 @@ export function getPlacement(field: InputField, context: FieldContext): Placemen
   return field.getPlacement?.(context) ?? 'MAIN';
 }
 
-export function showIf(isVisible: boolean, placement: Placement = 'MAIN'): Placement {
+export function choosePlacement(isVisible: boolean, placement: Placement = 'MAIN'): Placement {
   return isVisible ? placement : 'HIDDEN';
 }
 

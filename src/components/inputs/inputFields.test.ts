@@ -39,7 +39,7 @@ function assertForEveryField(assertion) {
   fc.assert(property, { ...PROPERTY_TEST_OPTIONS, numRuns: 200 });
 }
 
-function serialiseFigures({ assessment, ...figures }) {
+function serializeFigures({ assessment, ...figures }) {
   return JSON.stringify(figures);
 }
 
@@ -62,7 +62,7 @@ describe('the input fields', () => {
         const editedContext = createFieldContext(createPlanState(input, BUILT_IN_RULE_SET), 0);
         if (getPlacement(field, editedContext) !== 'HIDDEN') continue;
 
-        expect(serialiseFigures(editedContext.plan)).toBe(serialiseFigures(context.plan));
+        expect(serializeFigures(editedContext.plan)).toBe(serializeFigures(context.plan));
       }
     });
   });

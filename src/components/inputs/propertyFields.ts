@@ -1,7 +1,7 @@
 import { INPUT_RANGES, setPropertyType, updateGroup, type Property } from '../../domain';
 import { formatMoney, formatPercent } from '../../format/number';
 import { bindGroup } from './bindings';
-import { showIf, type FieldContext, type InputField } from './inputField';
+import { choosePlacement, type FieldContext, type InputField } from './inputField';
 
 const DEPOSIT_HINTS: Record<Property['depositTerms'], string> = {
   OPTION_5_EXERCISE_5: 'Option in cash; CPF may pay on exercise',
@@ -81,7 +81,7 @@ export const PROPERTY_FIELDS: InputField[] = [
     range: INPUT_RANGES.price,
     ...bindGroup('property', 'valuation'),
     getValue: ({ input }) => input.property.valuation ?? input.property.price,
-    getPlacement: ({ plan }) => showIf(!plan.assessment.purchase.isNew),
+    getPlacement: ({ plan }) => choosePlacement(!plan.assessment.purchase.isNew),
     getHint: describeValuation,
     automatic: {
       isActive: ({ input }) => input.property.valuation === null,
@@ -101,7 +101,7 @@ export const PROPERTY_FIELDS: InputField[] = [
       plan: {
         assessment: { purchase },
       },
-    }) => showIf(!purchase.isNew, purchase.isFlat ? 'MAIN' : 'MORE'),
+    }) => choosePlacement(!purchase.isNew, purchase.isFlat ? 'MAIN' : 'MORE'),
     getHint: describeLease,
     automatic: {
       isActive: ({ input }) => input.property.remainingLeaseYears === null,
@@ -119,7 +119,7 @@ export const PROPERTY_FIELDS: InputField[] = [
       { value: 'OPTION_1_EXERCISE_9', label: '1% + 9%' },
     ],
     ...bindGroup('property', 'depositTerms'),
-    getPlacement: ({ plan }) => showIf(plan.assessment.purchase.route === 'PRIVATE_RESALE'),
+    getPlacement: ({ plan }) => choosePlacement(plan.assessment.purchase.route === 'PRIVATE_RESALE'),
     getHint: ({ input }) => DEPOSIT_HINTS[input.property.depositTerms],
   },
   {
@@ -128,14 +128,14 @@ export const PROPERTY_FIELDS: InputField[] = [
     unit: 'months',
     range: INPUT_RANGES.monthsToCompletion,
     ...bindGroup('property', 'monthsToCompletion'),
-    getPlacement: ({ plan }) => showIf(plan.assessment.purchase.isNew),
+    getPlacement: ({ plan }) => choosePlacement(plan.assessment.purchase.isNew),
     getHint: () => 'From booking until you collect the keys',
   },
   {
     kind: 'switch',
     label: 'Staggered downpayment',
     ...bindGroup('property', 'isDownpaymentStaggered'),
-    getPlacement: ({ plan }) => showIf(plan.assessment.purchase.route === 'NEW_FLAT'),
+    getPlacement: ({ plan }) => choosePlacement(plan.assessment.purchase.route === 'NEW_FLAT'),
     getHint: () => 'Halves the amount due when you sign',
   },
 ];

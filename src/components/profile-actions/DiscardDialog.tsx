@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/overlay/Dialog';
 
@@ -17,14 +16,12 @@ export function DiscardDialog({ profileName, canSave, onChoose }: DiscardDialogP
     <Dialog
       title="Discard changes?"
       message={`${subject} has unsaved changes.`}
+      topAction={canSave && <Button label="Save first" onPress={() => onChoose('SAVE')} />}
       actions={
-        <View className="grow gap-2">
-          {canSave && <Button label="Save first" onPress={() => onChoose('SAVE')} />}
-          <View className="flex-row flex-wrap-reverse gap-2">
-            <Button label="Cancel" variant="secondary" onPress={() => onChoose('CANCEL')} className="grow" />
-            <Button label="Discard" variant="danger" onPress={() => onChoose('DISCARD')} className="grow" />
-          </View>
-        </View>
+        <>
+          <Button label="Cancel" variant="secondary" onPress={() => onChoose('CANCEL')} className="grow" />
+          <Button label="Discard" variant="danger" onPress={() => onChoose('DISCARD')} className="grow" />
+        </>
       }
     />
   );

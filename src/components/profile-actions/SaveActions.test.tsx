@@ -3,8 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 import { buildPlanInput } from '../../../test/buildPlanInput';
 import { buildProfile, buildProfiles } from '../../../test/buildProfile';
 import { createSqliteFile } from '../../../test/createSqliteFile';
-import { answerDialog, enterPrice, SAVE_BUTTON, saveAs, typeProfileName } from '../../../test/profileActions';
-import { advanceTime, renderApp, startApp } from '../../../test/renderApp';
+import {
+  answerDialog,
+  enterPrice,
+  SAVE_BUTTON,
+  saveProfileAs,
+  typeProfileName,
+} from '../../../test/profileActions';
+import { advanceTime, renderApp, restartApp, startApp } from '../../../test/renderApp';
 import { getPill, openKeypad, pressButton, typeKeys } from '../../../test/userActions';
 import { MAX_PROFILE_COUNT, openStorage } from '../../storage';
 
@@ -113,7 +119,7 @@ describe('Save As', () => {
   ])('refuses the name %j', async (name, expectedError) => {
     const services = await renderApp();
 
-    await saveAs(name);
+    await saveProfileAs(name);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
     expect(await readSavedPrices(services)).toEqual([]);
@@ -122,14 +128,14 @@ describe('Save As', () => {
   it('announces a refusal to a screen reader', async () => {
     await renderApp();
 
-    await saveAs('');
+    await saveProfileAs('');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a name.');
   });
 
   it('keeps one profile when a duplicate name is overwritten', async () => {
     const services = await renderApp(EDITED_CLIENT_A);
-    await saveAs(' CLIENT A ');
+    await saveProfileAs(' CLIENT A ');
 
     await answerDialog('Overwrite');
 
@@ -138,7 +144,7 @@ describe('Save As', () => {
 
   it('returns to the typed name when the overwrite is cancelled', async () => {
     const services = await renderApp(EDITED_CLIENT_A);
-    await saveAs('client a');
+    await saveProfileAs('client a');
 
     await answerDialog('Cancel');
 
@@ -159,7 +165,7 @@ describe('Save As', () => {
   it('names the limit when there is no room', async () => {
     await renderApp({ profiles: buildProfiles(MAX_PROFILE_COUNT) });
 
-    await saveAs('Client A');
+    await saveProfileAs('Client A');
 
     expect(screen.getByText(/limit of 2,000 profiles/)).toBeOnTheScreen();
   });
@@ -204,16 +210,14 @@ describe('on a SQLite file', () => {
   beforeEach(async () => {
     file = createSqliteFile();
     await startApp(file.createServices());
-    await saveAs('Client A');
+    await saveProfileAs('Client A');
     await enterPrice('850000');
   });
 
   afterEach(() => file.delete());
 
   it('brings unsaved work back after a restart', async () => {
-    screen.unmount();
-
-    await startApp(file.createServices());
+    await restartApp(file.createServices());
     await pressButton('Property');
 
     expect(screen.getByRole('heading', { name: 'Client A' })).toBeOnTheScreen();

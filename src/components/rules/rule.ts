@@ -20,7 +20,7 @@ export interface NumberRule extends RuleOf<number> {
   range: NumericRange;
 }
 
-export interface DateRule extends RuleOf<string> {
+interface DateRule extends RuleOf<string> {
   kind: 'date';
 }
 
@@ -63,7 +63,7 @@ export interface RuleSource {
 export interface RuleGroup {
   title: string;
   /** The main current values, in one short line. */
-  summarise: (ruleSet: RuleSet) => string;
+  getSummary: (ruleSet: RuleSet) => string;
   description: string;
   sections: RuleSection[];
   sources: RuleSource[];

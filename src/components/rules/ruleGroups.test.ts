@@ -17,7 +17,7 @@ function listValuePaths(value, path = []) {
   return Object.entries(value).flatMap(([key, child]) => listValuePaths(child, [...path, key]));
 }
 
-function changeValueAt(valuePath) {
+function changeRuleValue(valuePath) {
   const ruleSet = structuredClone(BUILT_IN_RULE_SET);
   const keys = valuePath.split('.');
   const lastKey = keys.pop();
@@ -42,7 +42,7 @@ function repeatEdit(findEdit) {
 it.each(listValuePaths(BUILT_IN_RULE_SET))(
   'declares exactly one rule that reads and writes %s',
   (valuePath) => {
-    const ruleSet = changeValueAt(valuePath);
+    const ruleSet = changeRuleValue(valuePath);
 
     const restoredRuleSets = listRuleChanges(ruleSet).map(({ restoreBuiltIn }) => restoreBuiltIn(ruleSet));
 

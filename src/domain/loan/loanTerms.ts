@@ -5,7 +5,7 @@ import type { RuleSet } from '../rules/ruleSet';
 import { findTenureLimit, type TenureLimit } from './tenure';
 
 /** Why a bank loan falls in the long-tenure tier. */
-export type LongTenureReason = 'TENURE' | 'AGE';
+type LongTenureReason = 'TENURE' | 'AGE';
 
 export interface LoanTerms {
   /** The entered tenure, cut to `tenureLimit`. */

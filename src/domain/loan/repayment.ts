@@ -5,13 +5,13 @@ import { listDrawdowns, type Drawdown } from './drawdowns';
 /** In percentage points. */
 const RATE_RISES_PCT = [1, 2];
 
-export interface InstalmentStep {
+interface InstalmentStep {
   drawdown: Drawdown;
   /** Of this drawdown and of every earlier one that is still being repaid. */
   instalment: number;
 }
 
-export interface RateRise {
+interface RateRise {
   risePct: number;
   ratePct: number;
   peakInstalment: number;

@@ -1,21 +1,21 @@
 import { BUILT_IN_RULE_SET, findMaxPrice } from '..';
 import { buildPlanInput } from '../../../test/buildPlanInput';
 
-function findMaxPriceOf(overrides) {
+function findPrice(overrides) {
   return findMaxPrice(buildPlanInput(overrides), BUILT_IN_RULE_SET);
 }
 
 describe('findMaxPrice', () => {
   it('is null when the lowest price is not affordable', () => {
-    expect(findMaxPriceOf({ funds: { cash: 0 } })).toBeNull();
+    expect(findPrice({ funds: { cash: 0 } })).toBeNull();
   });
 
   it('is null when the buyer is not eligible', () => {
-    expect(findMaxPriceOf({ buyers: [{ age: 34 }], property: { type: 'HDB' } })).toBeNull();
+    expect(findPrice({ buyers: [{ age: 34 }], property: { type: 'HDB' } })).toBeNull();
   });
 
   it('stops at the top of the price range', () => {
-    expect(findMaxPriceOf({ funds: { cash: 20_000_000, otherFunds: 5_000_000 } })).toBe(20_000_000);
+    expect(findPrice({ funds: { cash: 20_000_000, otherFunds: 5_000_000 } })).toBe(20_000_000);
   });
 
   // The expected prices come from a scan of every multiple of 1,000.
@@ -38,7 +38,7 @@ describe('findMaxPrice', () => {
       const property = { type: 'HDB', remainingLeaseYears: 43 };
 
       expect(
-        findMaxPriceOf({ buyers: [buyer], property, loan: { source: 'HDB' }, funds, costs: { otherCosts } }),
+        findPrice({ buyers: [buyer], property, loan: { source: 'HDB' }, funds, costs: { otherCosts } }),
       ).toBe(expectedPrice);
     },
   );

@@ -45,19 +45,19 @@ export function findMaxPrice(input: PlanInput, ruleSet: RuleSet): number | null 
   const { eligibilityIssues, purchase, cash, cpf } = assessment;
   if (eligibilityIssues.length > 0) return null;
 
-  function financeAt(price: number) {
+  function financePrice(price: number) {
     return financePurchase(input, repriceProperty(input.property, price), assessment, ruleSet);
   }
 
   function isAffordable(price: number) {
-    return price <= INPUT_RANGES.price.max && financeAt(price).totalShortfall === 0;
+    return price <= INPUT_RANGES.price.max && financePrice(price).totalShortfall === 0;
   }
 
   let minPrice = INPUT_RANGES.price.min;
   if (purchase.isHdbLoan && cpf.leaseFactor < 1 && cash.saleProceeds > 0) {
     // The shortfall has a local minimum at this price or the next, and only rises above it.
     const turningPrice = findLastPrice(minPrice, (price) =>
-      canHigherPriceSaveCash(financeAt(price), cpf.minimumBalance),
+      canHigherPriceSaveCash(financePrice(price), cpf.minimumBalance),
     );
     if (turningPrice !== null)
       minPrice = [turningPrice + MAX_PRICE_STEP, turningPrice].find(isAffordable) ?? minPrice;

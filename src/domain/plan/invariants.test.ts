@@ -33,7 +33,7 @@ function listInvalidNumbers(value) {
   return value && typeof value === 'object' ? Object.values(value).flatMap(listInvalidNumbers) : [];
 }
 
-function calculateWithExtraCash(input, extraCash) {
+function calculatePlanWithExtraCash(input, extraCash) {
   return calculatePlan(
     updateGroup(input, 'funds', { cash: input.funds.cash + extraCash }),
     BUILT_IN_RULE_SET,
@@ -104,9 +104,9 @@ describe('for any valid input', () => {
     assertForEveryPlan(({ totalShortfall }, input) => {
       fc.pre(totalShortfall > 0 && input.funds.cpfTopUp <= input.funds.cash);
 
-      expect(calculateWithExtraCash(input, totalShortfall).stages.filter(({ isShort }) => isShort)).toEqual(
-        [],
-      );
+      expect(
+        calculatePlanWithExtraCash(input, totalShortfall).stages.filter(({ isShort }) => isShort),
+      ).toEqual([]);
     });
   });
 
@@ -114,7 +114,7 @@ describe('for any valid input', () => {
     assertForEveryPlan(({ totalShortfall }, input) => {
       fc.pre(totalShortfall > 0 && input.funds.cpfTopUp <= input.funds.cash);
 
-      expect(calculateWithExtraCash(input, totalShortfall - 1).totalShortfall).toBe(1);
+      expect(calculatePlanWithExtraCash(input, totalShortfall - 1).totalShortfall).toBe(1);
     });
   });
 

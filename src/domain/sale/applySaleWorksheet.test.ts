@@ -5,7 +5,7 @@ import { buildSaleWorksheet } from '../../../test/buildSaleWorksheet';
 /** Leaves a deficit of 18,260 and a CPF refund of 100,000. */
 const DEFICIT_WORKSHEET = buildSaleWorksheet({ outstandingLoan: 600_000 });
 
-function applyToFunds(worksheet, funds = {}) {
+function applyWorksheet(worksheet, funds = {}) {
   return applySaleWorksheet(worksheet, buildPlanInput({ funds }), BUILT_IN_RULE_SET);
 }
 
@@ -15,33 +15,33 @@ function getStatus(worksheet, funds = {}) {
 
 describe('applySaleWorksheet', () => {
   it('subtracts a deficit from cash and replaces earlier sale proceeds with 0', () => {
-    const { input } = applyToFunds(DEFICIT_WORKSHEET, { saleProceeds: 50_000 });
+    const { input } = applyWorksheet(DEFICIT_WORKSHEET, { saleProceeds: 50_000 });
 
     expect(input.funds).toMatchObject({ cash: 131_740, saleProceeds: 0, cpfRefundFromSale: 100_000 });
   });
 
   it('subtracts a deficit once when an input changes between two calls', () => {
-    const { input, saleWorksheet } = applyToFunds(DEFICIT_WORKSHEET);
+    const { input, saleWorksheet } = applyWorksheet(DEFICIT_WORKSHEET);
 
-    const result = applyToFunds(saleWorksheet, { ...input.funds, cpfRefundFromSale: 0 });
+    const result = applyWorksheet(saleWorksheet, { ...input.funds, cpfRefundFromSale: 0 });
 
     expect(result.input.funds.cash).toBe(131_740);
   });
 
   it('adds an earlier deduction back when the deficit is gone', () => {
-    const { input } = applyToFunds(buildSaleWorksheet({ deductedFromCash: 18_260 }), { cash: 131_740 });
+    const { input } = applyWorksheet(buildSaleWorksheet({ deductedFromCash: 18_260 }), { cash: 131_740 });
 
     expect(input.funds.cash).toBe(150_000);
   });
 
   it('keeps cash within its range when it adds a deduction back', () => {
-    const { input } = applyToFunds(buildSaleWorksheet({ deductedFromCash: 18_260 }), { cash: 20_000_000 });
+    const { input } = applyWorksheet(buildSaleWorksheet({ deductedFromCash: 18_260 }), { cash: 20_000_000 });
 
     expect(input.funds.cash).toBe(20_000_000);
   });
 
   it('changes nothing when the deficit exceeds the cash', () => {
-    expect(applyToFunds(DEFICIT_WORKSHEET, { cash: 18_259 })).toEqual({
+    expect(applyWorksheet(DEFICIT_WORKSHEET, { cash: 18_259 })).toEqual({
       input: buildPlanInput({ funds: { cash: 18_259 } }),
       saleWorksheet: DEFICIT_WORKSHEET,
     });
@@ -54,7 +54,7 @@ describe('getSaleWorksheetStatus', () => {
   });
 
   it('stays applied after the deficit has taken all the cash', () => {
-    const { input, saleWorksheet } = applyToFunds(DEFICIT_WORKSHEET, { cash: 18_260 });
+    const { input, saleWorksheet } = applyWorksheet(DEFICIT_WORKSHEET, { cash: 18_260 });
 
     expect(getStatus(saleWorksheet, input.funds)).toBe('APPLIED');
   });
@@ -66,7 +66,7 @@ describe('getSaleWorksheetStatus', () => {
 
 describe('revertSaleWorksheet', () => {
   it('restores the input from before a deficit was applied', () => {
-    const { input, saleWorksheet } = applyToFunds(DEFICIT_WORKSHEET);
+    const { input, saleWorksheet } = applyWorksheet(DEFICIT_WORKSHEET);
 
     expect(revertSaleWorksheet(saleWorksheet, input, BUILT_IN_RULE_SET)).toEqual(buildPlanInput());
   });

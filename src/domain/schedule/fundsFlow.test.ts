@@ -7,7 +7,7 @@ import { buildFundsFlow, BUILT_IN_RULE_SET, calculatePlan } from '..';
 /** A shortfall of half a cent or less has no movement. */
 const TOLERANCE = 0.0051;
 
-function expectMovementsToLead(from, movements, to) {
+function expectClosingBalances(from, movements, to) {
   const cash = movements.reduce((sum, movement) => sum + movement.cash, from.cash);
   const cpf = movements.reduce((sum, movement) => sum + movement.cpf, from.cpf);
   expect(Math.abs(cash - to.cash)).toBeLessThan(TOLERANCE);
@@ -24,11 +24,11 @@ describe('buildFundsFlow', () => {
       fc.property(planInputArbitrary, (input) => {
         const flow = buildFundsFlow(calculatePlan(input, BUILT_IN_RULE_SET));
 
-        expectMovementsToLead(flow.enteredBalances, flow.transfers, flow.openingBalances);
+        expectClosingBalances(flow.enteredBalances, flow.transfers, flow.openingBalances);
         let previousBalances = flow.openingBalances;
         for (const { stage, movements } of flow.stageFlows) {
           const balances = { cash: stage.cashBalance, cpf: stage.cpfBalance };
-          expectMovementsToLead(previousBalances, movements, balances);
+          expectClosingBalances(previousBalances, movements, balances);
           previousBalances = balances;
         }
       }),

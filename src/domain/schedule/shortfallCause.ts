@@ -24,7 +24,7 @@ export function determineShortfallCause(stage: Stage, plan: Plan): ShortfallCaus
   const isCashOnly = stage.due.cashOnly - stage.fromCash >= stage.shortfall - DOLLAR_EPSILON;
   const laterStages = plan.stages.slice(plan.stages.indexOf(stage) + 1);
 
-  function listIfLate(source: LateFunds['source'], amount: number, stageId: StageId): LateFunds[] {
+  function listLateFunds(source: LateFunds['source'], amount: number, stageId: StageId): LateFunds[] {
     const arrivalStage = laterStages.find(({ id }) => id === stageId);
     return arrivalStage && amount > 0 ? [{ source, amount, arrivalStage }] : [];
   }
@@ -33,8 +33,8 @@ export function determineShortfallCause(stage: Stage, plan: Plan): ShortfallCaus
     isCashOnly,
     reservedCpf: isCashOnly ? 0 : Math.min(stage.cpfBalance, cpf.minimumBalance),
     lateFunds: [
-      ...listIfLate('SALE', cash.saleProceeds + (isCashOnly ? 0 : cpf.usableRefund), cash.saleStageId),
-      ...listIfLate('OTHER_FUNDS', cash.otherFunds, cash.otherFundsStageId),
+      ...listLateFunds('SALE', cash.saleProceeds + (isCashOnly ? 0 : cpf.usableRefund), cash.saleStageId),
+      ...listLateFunds('OTHER_FUNDS', cash.otherFunds, cash.otherFundsStageId),
     ],
   };
 }

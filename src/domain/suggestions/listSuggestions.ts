@@ -15,8 +15,8 @@ export interface Suggestion extends Outcome {
 export function listSuggestions(input: PlanInput, ruleSet: RuleSet): Suggestion[] {
   const current = calculateOutcome(input, ruleSet);
   if (current.plan.affordabilityStatus === 'NOT_ELIGIBLE') return [];
-  return PROPOSALS.flatMap(({ kind, propose }) => {
-    const proposedInput = propose(current, ruleSet);
+  return PROPOSALS.flatMap(({ kind, proposeInput }) => {
+    const proposedInput = proposeInput(current, ruleSet);
     return proposedInput ? [{ kind, ...calculateOutcome(proposedInput, ruleSet) }] : [];
   })
     .filter((suggestion) => compareOutcomes(suggestion, current) < 0)

@@ -7,7 +7,7 @@ import type { RuleSet } from '../rules/ruleSet';
 import { calculateOutcome, compareMaxPrices, compareShortfalls, type Outcome } from './outcome';
 
 /** Returns a valid changed input, or null where the change does not apply. Whether it helps is the caller's test. */
-type Propose = (current: Outcome, ruleSet: RuleSet) => PlanInput | null;
+type ProposeInput = (current: Outcome, ruleSet: RuleSet) => PlanInput | null;
 
 /** The tenure with the largest maximum loan, and the longest on a tie. */
 function proposeTenure({ input, plan }: Outcome, ruleSet: RuleSet) {
@@ -83,13 +83,13 @@ function proposeMaxPrice({ input, plan, maxPrice }: Outcome) {
 
 /** Suggestions with the same effect keep this order, which puts those that cost the buyer least first. */
 export const PROPOSALS = [
-  { kind: 'MAX_LOAN', propose: proposeMaxLoan },
-  { kind: 'TENURE', propose: proposeTenure },
-  { kind: 'EARLIER_OTHER_FUNDS', propose: proposeEarlierOtherFunds },
-  { kind: 'EARLIER_SALE', propose: proposeEarlierSale },
-  { kind: 'SELL_FIRST', propose: proposeSellingFirst },
-  { kind: 'ADD_CASH', propose: proposeMissingCash },
-  { kind: 'MAX_PRICE', propose: proposeMaxPrice },
-] as const satisfies { kind: string; propose: Propose }[];
+  { kind: 'MAX_LOAN', proposeInput: proposeMaxLoan },
+  { kind: 'TENURE', proposeInput: proposeTenure },
+  { kind: 'EARLIER_OTHER_FUNDS', proposeInput: proposeEarlierOtherFunds },
+  { kind: 'EARLIER_SALE', proposeInput: proposeEarlierSale },
+  { kind: 'SELL_FIRST', proposeInput: proposeSellingFirst },
+  { kind: 'ADD_CASH', proposeInput: proposeMissingCash },
+  { kind: 'MAX_PRICE', proposeInput: proposeMaxPrice },
+] as const satisfies { kind: string; proposeInput: ProposeInput }[];
 
 export type SuggestionKind = (typeof PROPOSALS)[number]['kind'];

@@ -4,7 +4,7 @@ import type { PlanState } from '../../storage';
 /** Stands for an input that a profile does not have, such as the age of a second buyer. */
 export const ABSENT_TEXT = '—';
 
-export interface InputRow {
+interface InputRow {
   label: string;
   /** One for each column. */
   texts: string[];

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-import { CARD_PADDING, MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN } from '../../ui/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/tokens';
+import { useCardContentWidth } from '../../ui/useCardContentWidth';
 
 export const COLUMN_GAP = 8;
 
@@ -12,7 +12,7 @@ export interface ColumnFit {
 
 /** How far text that is `contentWidth` points wide must shrink, or may grow, in one of `columnCount` columns. */
 export function useColumnFit(columnCount: number, contentWidth: number): ColumnFit {
-  const rowWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + CARD_PADDING);
+  const rowWidth = useCardContentWidth();
   const scale = (rowWidth - COLUMN_GAP * (columnCount - 1)) / columnCount / contentWidth;
   return {
     fitScale: Math.min(1, scale),

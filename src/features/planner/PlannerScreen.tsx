@@ -54,21 +54,21 @@ export function PlannerScreen() {
       <SummaryCard />
       <KeypadScrollView>
         <RulesNotice />
-        <InputGroup title="Buyers" glyph={UsersRound} summarise={summariseBuyers} isInitiallyOpen>
+        <InputGroup title="Buyers" glyph={UsersRound} getSummary={summariseBuyers} isInitiallyOpen>
           <BuyerFields />
         </InputGroup>
-        <InputGroup title="Property" glyph={Building2} summarise={summariseProperty}>
+        <InputGroup title="Property" glyph={Building2} getSummary={summariseProperty}>
           <FieldList title="Property" fields={PROPERTY_FIELDS} />
         </InputGroup>
-        <InputGroup title="Loan" glyph={Landmark} summarise={summariseLoan}>
+        <InputGroup title="Loan" glyph={Landmark} getSummary={summariseLoan}>
           <FieldList title="Loan" fields={LOAN_FIELDS} />
         </InputGroup>
-        <InputGroup title="Funds" glyph={Wallet} summarise={summariseFunds}>
+        <InputGroup title="Funds" glyph={Wallet} getSummary={summariseFunds}>
           <FieldList title="Funds" fields={FUNDS_FIELDS}>
             <SaleWorksheetLink onPress={() => navigation.navigate('SaleWorksheet')} />
           </FieldList>
         </InputGroup>
-        <InputGroup title="Costs" glyph={ReceiptText} summarise={summariseCosts}>
+        <InputGroup title="Costs" glyph={ReceiptText} getSummary={summariseCosts}>
           <FieldList title="Costs" fields={COST_FIELDS} />
         </InputGroup>
         <RuleDateFooter />

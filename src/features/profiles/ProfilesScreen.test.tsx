@@ -7,10 +7,10 @@ import {
   enterPrice,
   getProfileRow,
   listProfileRowNames,
-  saveAs,
+  saveProfileAs,
   typeProfileName,
 } from '../../../test/profileActions';
-import { advanceTime, renderApp, startApp } from '../../../test/renderApp';
+import { advanceTime, renderApp, restartApp, startApp } from '../../../test/renderApp';
 import { getPill, openTab, pressButton } from '../../../test/userActions';
 import { BUILT_IN_RULE_SET, DEFAULT_PLAN_INPUT } from '../../domain';
 import { MAX_PROFILE_COUNT } from '../../storage';
@@ -135,7 +135,7 @@ describe('search', () => {
 describe('opening a profile', () => {
   it('restores the saved values of the open profile after the discard question', async () => {
     await renderApp();
-    await saveAs('Client A');
+    await saveProfileAs('Client A');
     await enterPrice('850000');
     await openTab('Profiles');
 
@@ -283,16 +283,15 @@ describe('deleting a profile', () => {
 
     it('removes it from the list, also after a restart', async () => {
       await startApp(file.createServices());
-      await saveAs('Client A');
-      await saveAs('Client B');
+      await saveProfileAs('Client A');
+      await saveProfileAs('Client B');
       await openTab('Profiles');
 
       await runScreenReaderAction('Client A', 'delete');
       await answerDialog('Delete');
       expect(listProfileRowNames()).toEqual(['Client B']);
 
-      screen.unmount();
-      await startApp(file.createServices());
+      await restartApp(file.createServices());
       await openTab('Profiles');
       expect(listProfileRowNames()).toEqual(['Client B']);
     });

@@ -1,14 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { SaleProceeds } from '../../domain';
 import { formatMoney } from '../../format/number';
 import { estimateMoneyWidthEm, Money } from '../../ui/Money';
 import { Text } from '../../ui/Text';
-import { CARD_PADDING, MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN, TEXT_SIZES } from '../../ui/tokens';
+import { MAX_COMPACT_FONT_SCALE, TEXT_SIZES } from '../../ui/tokens';
+import { useCardContentWidth } from '../../ui/useCardContentWidth';
 
 const COLUMN_GAP = 12;
 
 function ResultFigure({ label, amount, isDeficit }: { label: string; amount: number; isDeficit?: boolean }) {
-  const columnWidth = (useWindowDimensions().width - 2 * (SCREEN_MARGIN + CARD_PADDING) - COLUMN_GAP) / 2;
+  const columnWidth = (useCardContentWidth() - COLUMN_GAP) / 2;
   return (
     <View accessible role="group" aria-label={`${label}, ${formatMoney(amount)}`} className="flex-1">
       <Text

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPlanInput } from '../../../test/buildPlanInput';
 import { buildProfile } from '../../../test/buildProfile';
 import { buildSaleWorksheet } from '../../../test/buildSaleWorksheet';
-import { renderApp, startApp } from '../../../test/renderApp';
+import { renderApp, restartApp } from '../../../test/renderApp';
 import {
   enterValue,
   getPill,
@@ -104,8 +104,7 @@ describe('the sale worksheet', () => {
     const services = await renderWorksheet();
     await enterValue('Sale price', '812345');
 
-    screen.unmount();
-    await startApp(services);
+    await restartApp(services);
     await pressButton('Funds');
     await openWorksheet();
 

@@ -2,20 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildProfile } from '../../../test/buildProfile';
 import { createFakeServices } from '../../../test/createFakeServices';
-import { advanceTime, renderApp, startApp } from '../../../test/renderApp';
+import { advanceTime, renderApp, restartApp, startApp } from '../../../test/renderApp';
 import { dragSlider, getPill, moveSlider, pressButton } from '../../../test/userActions';
 import { INPUT_RANGES } from '../../domain';
 
-async function startWithFailedRead() {
+async function startAppWithFailedRead() {
   const services = createFakeServices({ profiles: [buildProfile()] });
   services.faults.fail('load');
   await startApp(services);
   return services;
-}
-
-async function restartApp(services) {
-  screen.unmount();
-  await startApp(services);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -37,14 +32,14 @@ describe('start-up', () => {
   });
 
   it('shows an error and writes nothing when storage cannot be read', async () => {
-    const { persistence } = await startWithFailedRead();
+    const { persistence } = await startAppWithFailedRead();
 
     expect(screen.getByText('Can’t open your profiles')).toBeOnTheScreen();
     expect(persistence.savedTableNames).toEqual([]);
   });
 
   it('opens the Planner when Retry succeeds', async () => {
-    const { faults } = await startWithFailedRead();
+    const { faults } = await startAppWithFailedRead();
     faults.clear('load');
 
     await pressButton('Retry');

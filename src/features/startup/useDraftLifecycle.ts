@@ -1,18 +1,13 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStorage } from '../../storage';
 import { showToast } from '../../ui/toast';
+import { useAppBackground } from '../../ui/useAppBackground';
 
 /** Writes the draft when the app leaves the foreground, and tells the user what became of unsaved work. */
 export function useDraftLifecycle() {
   const { draft } = useStorage();
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') void draft.persistDraft();
-    });
-    return () => subscription.remove();
-  }, [draft]);
+  useAppBackground(draft.persistDraft);
 
   useEffect(
     () =>

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { MONTH_NAMES } from '../../format/date';
 import { useServices } from '../../services/ServicesContext';
-import { Sheet } from '../overlay/Sheet';
+import { Sheet, SheetTitle } from '../overlay/Sheet';
 import { SegmentedControl } from '../SegmentedControl';
-import { Text } from '../Text';
 import { listMonths, type DateRange } from './calendar';
 import { DayGrid } from './DayGrid';
 import { PeriodGrid } from './PeriodGrid';
@@ -52,15 +51,7 @@ export function DatePickerSheet({ label, value, today, range, onChange }: DatePi
   }
 
   return (
-    <Sheet
-      accessibilityLabel={label}
-      closeLabel="Cancel"
-      header={
-        <Text role="heading" size="title" weight="bold">
-          {label}
-        </Text>
-      }
-    >
+    <Sheet accessibilityLabel={label} closeLabel="Cancel" header={<SheetTitle title={label} />}>
       <SegmentedControl<Step>
         role="tab"
         accessibilityLabel="Part of the date"

@@ -17,10 +17,12 @@ interface DialogProps {
   children?: ReactNode;
   /** `Button`s, the main one last. Each takes `className="grow"`; they stack when they do not fit in a row. */
   actions: ReactNode;
+  /** A third `Button`, at full width above `actions`. */
+  topAction?: ReactNode;
 }
 
 /** A centred dialog that stays above the system keyboard. Pass it to `openOverlay`. */
-export function Dialog({ title, message, children, actions }: DialogProps) {
+export function Dialog({ title, message, children, actions, topAction }: DialogProps) {
   const { progress, isCovered } = useOverlayLayer();
   const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
@@ -48,7 +50,10 @@ export function Dialog({ title, message, children, actions }: DialogProps) {
             {message !== undefined && <Text color="secondary">{message}</Text>}
             {children}
           </ScrollView>
-          <View className="flex-row flex-wrap-reverse gap-2">{actions}</View>
+          <View className="gap-2">
+            {topAction}
+            <View className="flex-row flex-wrap-reverse gap-2">{actions}</View>
+          </View>
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '../Button';
+import { Text } from '../Text';
 import { SCREEN_MARGIN } from '../tokens';
 import { useOverlayLayer } from './OverlayContext';
 
@@ -20,6 +21,15 @@ interface SheetProps {
   header: ReactNode;
   children: ReactNode;
   closeLabel?: string;
+}
+
+/** The `header` of a sheet that has only a title. */
+export function SheetTitle({ title }: { title: string }) {
+  return (
+    <Text role="heading" size="title" weight="bold">
+      {title}
+    </Text>
+  );
 }
 
 /** A bottom sheet, as tall as its content. Pass it to `openOverlay`. */

@@ -7,13 +7,11 @@ import {
   type RuleSet,
 } from '../../../domain';
 import { formatCount, formatPercent } from '../../../format/number';
-import { RESIDENCY_LABELS } from '../../labels';
+import { PROPERTY_ORDINALS, RESIDENCY_LABELS } from '../../labels';
 import { defineBandSection } from '../bandSection';
 import { bindDate, bindNumber, defineFixedSection } from '../fixedSection';
 import { defineRateListSection } from '../rateListSection';
 import type { RuleGroup, RuleSection } from '../rule';
-
-const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth'];
 
 function formatRateSpan(ratesPct: number[]): string {
   const [lowest, highest] = [Math.min(...ratesPct), Math.max(...ratesPct)];
@@ -22,7 +20,7 @@ function formatRateSpan(ratesPct: number[]): string {
 
 export const BSD_GROUP: RuleGroup = {
   title: 'Buyer’s stamp duty',
-  summarise: ({ bsdBands }) =>
+  getSummary: ({ bsdBands }) =>
     `${formatRateSpan(bsdBands.map(({ ratePct }) => ratePct))} in ${formatCount(bsdBands.length, 'band')}`,
   description: 'Buyer’s stamp duty (BSD) is charged on the price or the valuation, whichever is higher.',
   sections: [
@@ -53,8 +51,8 @@ function setAbsdRates(ruleSet: RuleSet, editedResidency: Residency, ratesPct: nu
 }
 
 function describeAbsdRow(rowIndex: number, isLastRow: boolean): string {
-  if (!isLastRow) return `${ORDINALS[rowIndex]} property`;
-  return rowIndex === 0 ? 'Any property' : `${ORDINALS[rowIndex]} or later`;
+  if (!isLastRow) return `${PROPERTY_ORDINALS[rowIndex]} property`;
+  return rowIndex === 0 ? 'Any property' : `${PROPERTY_ORDINALS[rowIndex]} or later`;
 }
 
 function defineAbsdSection(residency: Residency): RuleSection {
@@ -74,7 +72,7 @@ function defineAbsdSection(residency: Residency): RuleSection {
 
 export const ABSD_GROUP: RuleGroup = {
   title: 'Additional stamp duty',
-  summarise: ({ absdRates }) => `ABSD ${formatRateSpan(absdRates.map(({ ratePct }) => ratePct))}`,
+  getSummary: ({ absdRates }) => `ABSD ${formatRateSpan(absdRates.map(({ ratePct }) => ratePct))}`,
   description:
     'Additional buyer’s stamp duty (ABSD) is charged at the highest rate among the buyers, unless a remission applies.',
   sections: [
@@ -110,7 +108,7 @@ function defineSsdSection(key: 'ssdRatesPct' | 'earlierSsdRatesPct', title: stri
 
 export const SSD_GROUP: RuleGroup = {
   title: 'Seller’s stamp duty',
-  summarise: ({ ssdRatesPct }) =>
+  getSummary: ({ ssdRatesPct }) =>
     `${formatRateSpan(ssdRatesPct)} for ${formatCount(ssdRatesPct.length, 'year')}`,
   description:
     'Seller’s stamp duty (SSD) is charged on a home that is sold soon after it was bought. The sale worksheet uses these rates.',

@@ -8,7 +8,7 @@ const { percentage, years, age, amount, fee, monthlyIncome, buyerCount } = RULE_
 
 export const CPF_GROUP: RuleGroup = {
   title: 'CPF',
-  summarise: () => 'Sums, rates and leases',
+  getSummary: () => 'Sums, rates and leases',
   description: 'These rules decide how much of the CPF Ordinary Account (OA) can go to the home.',
   sections: [
     defineFixedSection('Retirement', [
@@ -66,7 +66,7 @@ export const CPF_GROUP: RuleGroup = {
 
 export const ELIGIBILITY_GROUP: RuleGroup = {
   title: 'Eligibility',
-  summarise: ({ familyIncomeCeiling }) => `Family ceiling ${formatMoney(familyIncomeCeiling)}`,
+  getSummary: ({ familyIncomeCeiling }) => `Family ceiling ${formatMoney(familyIncomeCeiling)}`,
   description:
     'Income ceilings are monthly. They apply to a new flat, a new executive condominium (EC) and an HDB loan.',
   sections: [
@@ -99,7 +99,7 @@ export const ELIGIBILITY_GROUP: RuleGroup = {
 
 export const FEE_GROUP: RuleGroup = {
   title: 'Fees',
-  summarise: ({ gstPct }) => `Legal, mortgage duty, GST ${formatPercent(gstPct)}`,
+  getSummary: ({ gstPct }) => `Legal, mortgage duty, GST ${formatPercent(gstPct)}`,
   description: 'A profile uses these legal fees until you enter its own in the Planner.',
   sections: [
     defineFixedSection('Legal fees', [

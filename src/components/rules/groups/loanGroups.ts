@@ -1,5 +1,6 @@
-import { convertFractionToPct, RULE_RANGES } from '../../../domain';
-import { formatCount, formatPercent } from '../../../format/number';
+import { RULE_RANGES } from '../../../domain';
+import { formatCount } from '../../../format/number';
+import { formatFraction } from '../../labels';
 import { bindFraction, bindNumber, defineFixedSection } from '../fixedSection';
 import { defineLtvSection } from '../ltvSection';
 import type { RuleGroup } from '../rule';
@@ -8,13 +9,9 @@ const { percentage, ratioCapPct, interestRatePct, years, months, age, amount } =
 
 const MAS_LTV_CITATION = 'MAS (mas.gov.sg), on loan tenure and loan-to-value limits';
 
-function formatFraction(fraction: number): string {
-  return formatPercent(convertFractionToPct(fraction));
-}
-
 export const LTV_GROUP: RuleGroup = {
   title: 'Bank loan limits',
-  summarise: ({ ltvTiers }) => `LTV ${ltvTiers.map(({ maxLtv }) => formatFraction(maxLtv)).join(' · ')}`,
+  getSummary: ({ ltvTiers }) => `LTV ${ltvTiers.map(({ maxLtv }) => formatFraction(maxLtv)).join(' · ')}`,
   description:
     'The loan-to-value (LTV) limit and the minimum cash are shares of the price or the valuation, whichever is lower.',
   sections: [
@@ -38,7 +35,7 @@ export const LTV_GROUP: RuleGroup = {
 
 export const INCOME_TEST_GROUP: RuleGroup = {
   title: 'Income tests',
-  summarise: ({ tdsrCap, msrCap }) => `TDSR ${formatFraction(tdsrCap)} · MSR ${formatFraction(msrCap)}`,
+  getSummary: ({ tdsrCap, msrCap }) => `TDSR ${formatFraction(tdsrCap)} · MSR ${formatFraction(msrCap)}`,
   description:
     'The total debt servicing ratio (TDSR) and the mortgage servicing ratio (MSR) cap repayments as a share of monthly income.',
   sections: [
@@ -86,7 +83,7 @@ export const INCOME_TEST_GROUP: RuleGroup = {
 
 export const TENURE_GROUP: RuleGroup = {
   title: 'Tenure and age',
-  summarise: ({ bankMaxTenure }) => `Full LTV up to ${formatCount(bankMaxTenure, 'year')}`,
+  getSummary: ({ bankMaxTenure }) => `Full LTV up to ${formatCount(bankMaxTenure, 'year')}`,
   description: 'Past a full-LTV limit, a bank lends at its lower, long-tenure loan-to-value (LTV) limit.',
   sections: [
     defineFixedSection('Full-LTV limits', [
@@ -120,7 +117,7 @@ export const TENURE_GROUP: RuleGroup = {
 
 export const HDB_LOAN_GROUP: RuleGroup = {
   title: 'HDB loan',
-  summarise: ({ hdbLtv }) => `LTV ${formatFraction(hdbLtv)}, after your CPF`,
+  getSummary: ({ hdbLtv }) => `LTV ${formatFraction(hdbLtv)}, after your CPF`,
   description:
     'HDB lends up to its loan-to-value (LTV) limit, after you have used your CPF Ordinary Account (OA) and part of any sale proceeds.',
   sections: [

@@ -13,14 +13,14 @@ interface InputGroupProps {
   title: string;
   glyph: IconGlyph;
   /** The group's values in one line, shown while it is collapsed. */
-  summarise: (state: PlanState) => string;
+  getSummary: (state: PlanState) => string;
   isInitiallyOpen?: boolean;
   children: ReactNode;
 }
 
-export function InputGroup({ title, glyph, summarise, isInitiallyOpen = false, children }: InputGroupProps) {
+export function InputGroup({ title, glyph, getSummary, isInitiallyOpen = false, children }: InputGroupProps) {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
-  const summary = usePlanSelector((state) => (isOpen ? null : summarise(state)));
+  const summary = usePlanSelector((state) => (isOpen ? null : getSummary(state)));
   const revealView = use(RevealViewContext);
   const cardRef = useRef<View>(null);
   const isRevealPending = useRef(false);

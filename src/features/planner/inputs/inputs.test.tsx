@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildPlanInput } from '../../../../test/buildPlanInput';
 import { buildProfiles } from '../../../../test/buildProfile';
-import { saveAs } from '../../../../test/profileActions';
+import { saveProfileAs } from '../../../../test/profileActions';
 import { renderApp, renderAppWithInput } from '../../../../test/renderApp';
+import { readStoredInput } from '../../../../test/storageDriver';
 import {
   dragSlider,
   enterValue,
@@ -11,12 +12,7 @@ import {
   pressButton,
   pressByRole,
 } from '../../../../test/userActions';
-import { BUILT_IN_RULE_SET, INPUT_RANGES, planInputSchema } from '../../../domain';
-
-function readStoredInput({ persistence }) {
-  const record = JSON.parse(persistence.contents.get('draft')[0].draft.current.content);
-  return planInputSchema.parse(record.input);
-}
+import { BUILT_IN_RULE_SET, INPUT_RANGES } from '../../../domain';
 
 describe('the input groups', () => {
   it('open on Buyers, with the other groups summarised in one line', async () => {
@@ -142,7 +138,7 @@ describe('the buyers', () => {
     await renderAppWithInput({ buyers: [{}, {}] });
     await pressByRole('tab', 'Buyer 2');
 
-    await saveAs('Client A');
+    await saveProfileAs('Client A');
 
     expect(screen.getByRole('tab', { name: 'Buyer 2' })).toBeSelected();
   });

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { planInputArbitrary, PROPERTY_TEST_OPTIONS } from '../../../../test/arbitraries';
 import { PURCHASE_CASES } from '../../../../test/cases/purchaseCases';
 import { advanceTime, renderApp, renderAppWithInput } from '../../../../test/renderApp';
+import { readStoredInput } from '../../../../test/storageDriver';
 import { dragSlider, pressButton } from '../../../../test/userActions';
 import { BUILT_IN_RULE_SET, INPUT_RANGES, listSuggestions } from '../../../domain';
 import * as suggestionsModule from '../../../domain/suggestions/listSuggestions';
@@ -15,11 +16,6 @@ function openSheet() {
 
 function getSheet() {
   return within(screen.getByLabelText('Status'));
-}
-
-function readStoredInput({ persistence }) {
-  const [tables] = persistence.contents.get('draft');
-  return JSON.parse(tables.draft.current.content).input;
 }
 
 afterEach(() => jest.restoreAllMocks());

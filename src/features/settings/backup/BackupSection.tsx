@@ -19,7 +19,7 @@ export function BackupSection() {
   const profileCount = useProfiles().length;
   const skippedCount = useSkippedProfiles().length;
   const { isEdited } = useRulesStatus();
-  const { busyAction, startBackUp, startRestore } = useBackupActions();
+  const { busyAction, startBackup, startRestore } = useBackupActions();
   const spinner = <ActivityIndicator aria-label="Working" color={colors.accent} />;
   return (
     <Card>
@@ -28,7 +28,7 @@ export function BackupSection() {
         title="Back up"
         subtitle={describeBackupContent(profileCount, skippedCount, isEdited)}
         accessory={busyAction === 'BACK_UP' && spinner}
-        onPress={startBackUp}
+        onPress={startBackup}
       />
       <Divider className="ml-16" />
       <ListRow

@@ -51,25 +51,24 @@ export function RestoreDialog({ createdAt, preview, onChoose }: RestoreDialogPro
     <Dialog
       title="Restore this backup?"
       message={`Made on ${formatTimestamp(createdAt)}.${unchangedNote}`}
+      topAction={
+        additions.length > 0 &&
+        replacements.length > 0 && <Button label="Add only what’s new" onPress={() => onChoose('ADD')} />
+      }
       actions={
-        <View className="grow gap-2">
-          {additions.length > 0 && replacements.length > 0 && (
-            <Button label="Add only what’s new" onPress={() => onChoose('ADD')} />
+        <>
+          <Button label="Cancel" variant="secondary" onPress={() => onChoose('CANCEL')} className="grow" />
+          {replacements.length > 0 ? (
+            <Button
+              label={additions.length > 0 ? 'Add and replace' : 'Replace'}
+              variant="danger"
+              onPress={() => onChoose('ADD_AND_REPLACE')}
+              className="grow"
+            />
+          ) : (
+            <Button label="Restore" onPress={() => onChoose('ADD')} className="grow" />
           )}
-          <View className="flex-row flex-wrap-reverse gap-2">
-            <Button label="Cancel" variant="secondary" onPress={() => onChoose('CANCEL')} className="grow" />
-            {replacements.length > 0 ? (
-              <Button
-                label={additions.length > 0 ? 'Add and replace' : 'Replace'}
-                variant="danger"
-                onPress={() => onChoose('ADD_AND_REPLACE')}
-                className="grow"
-              />
-            ) : (
-              <Button label="Restore" onPress={() => onChoose('ADD')} className="grow" />
-            )}
-          </View>
-        </View>
+        </>
       }
     >
       <ChangeList title="Would replace yours" tone="warning" changes={replacements} />

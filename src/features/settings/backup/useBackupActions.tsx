@@ -21,18 +21,18 @@ export function useBackupActions() {
   const runExclusively = useExclusiveAction();
   const [busyAction, setBusyAction] = useState<BackupAction | null>(null);
 
-  function runBusy<Result>(action: BackupAction, task: () => Promise<Result>): Promise<Result> {
+  function runWithSpinner<Result>(action: BackupAction, task: () => Promise<Result>): Promise<Result> {
     setBusyAction(action);
     return task().finally(() => setBusyAction(null));
   }
 
   // No success message: the share sheet does not report whether the file was saved.
-  function backUp() {
+  function createAndShareBackup() {
     const { profiles, editedRules, preparedBy } = storage.getSavedState();
     if (profiles.length === 0 && !editedRules && !preparedBy) {
       return showMessage({ title: 'Nothing to back up', message: 'Save a profile from Planner first.' });
     }
-    return runBusy('BACK_UP', () => shareBackup(storage, services)).catch(() =>
+    return runWithSpinner('BACK_UP', () => shareBackup(storage, services)).catch(() =>
       showMessage({
         title: 'Couldn’t back up',
         message: 'The backup file couldn’t be made or shared. Check your phone’s free space and try again.',
@@ -40,7 +40,7 @@ export function useBackupActions() {
     );
   }
 
-  async function restoreAfterPreview(backup: Backup) {
+  async function confirmAndRestoreBackup(backup: Backup) {
     const preview = storage.previewRestore(backup);
     if (listAdditions(preview).length + listReplacements(preview).length === 0) {
       return showMessage({
@@ -54,7 +54,7 @@ export function useBackupActions() {
     if (choice === undefined || choice === 'CANCEL') return;
 
     const result = await runWrite('Couldn’t restore', () =>
-      runBusy('RESTORE', () =>
+      runWithSpinner('RESTORE', () =>
         storage.restoreBackup(backup, { shouldReplace: choice === 'ADD_AND_REPLACE' }),
       ),
     );
@@ -63,9 +63,9 @@ export function useBackupActions() {
     return showMessage({ title: 'Backup restored', message: describeRestoreResult(result) });
   }
 
-  function restore() {
-    return runBusy('RESTORE', () => pickBackup(services.files))
-      .then((backup) => backup && restoreAfterPreview(backup))
+  function pickAndRestoreBackup() {
+    return runWithSpinner('RESTORE', () => pickBackup(services.files))
+      .then((backup) => backup && confirmAndRestoreBackup(backup))
       .catch((error) =>
         showMessage({
           title: 'Can’t restore this file',
@@ -76,7 +76,7 @@ export function useBackupActions() {
 
   return {
     busyAction,
-    startBackUp: () => runExclusively(backUp),
-    startRestore: () => runExclusively(restore),
+    startBackup: () => runExclusively(createAndShareBackup),
+    startRestore: () => runExclusively(pickAndRestoreBackup),
   };
 }

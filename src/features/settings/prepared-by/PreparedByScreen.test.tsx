@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { advanceTime, renderApp, startApp } from '../../../../test/renderApp';
+import { advanceTime, renderApp, restartApp } from '../../../../test/renderApp';
 import { openTab, pressButton } from '../../../../test/userActions';
 import { EMPTY_PREPARED_BY } from '../../../storage';
 
@@ -16,8 +16,7 @@ async function renderForm(storedData) {
 }
 
 async function reopenFormAfterRestart(services) {
-  screen.unmount();
-  await startApp(services);
+  await restartApp(services);
   await openForm();
 }
 

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 import { useRetryableWrite } from '../../../components/useRetryableWrite';
 import { EMPTY_PREPARED_BY, usePreparedBy, useStorage, type PreparedBy } from '../../../storage';
 import { useDialogs } from '../../../ui/overlay/useDialogs';
 import { showToast } from '../../../ui/toast';
+import { useAppBackground } from '../../../ui/useAppBackground';
+import { useExclusiveAction } from '../../../ui/useExclusiveAction';
 import { DETAIL_FIELDS, parseDetails } from './detailFields';
 
 /**
@@ -21,7 +22,7 @@ export function usePreparedByForm() {
   const [entries, setEntries] = useState(storedDetails);
   /** The field being typed in, whose error waits until the entry is finished. */
   const [unfinishedKey, setUnfinishedKey] = useState<keyof PreparedBy | null>(null);
-  const isLeaving = useRef(false);
+  const runExclusively = useExclusiveAction();
   const { details, errors } = parseDetails(entries, storedDetails);
 
   /** Resolves to false if the write failed. */
@@ -31,7 +32,7 @@ export function usePreparedByForm() {
     return result !== null;
   }
 
-  function askToDiscard(message: string) {
+  function confirmDiscard(message: string) {
     return askConfirmation({
       title: 'Discard what isn’t saved?',
       message,
@@ -42,37 +43,30 @@ export function usePreparedByForm() {
   }
 
   /** Resolves to whether the screen may close. */
-  async function saveBeforeLeaving(): Promise<boolean> {
+  async function saveAndConfirmExit(): Promise<boolean> {
     setUnfinishedKey(null);
-    if (!(await saveDetails())) return askToDiscard('Your changes couldn’t be saved.');
+    if (!(await saveDetails())) return confirmDiscard('Your changes couldn’t be saved.');
     const invalidLabels = DETAIL_FIELDS.filter(({ key }) => errors[key]).map(({ label }) => label);
     if (invalidLabels.length > 0) {
-      return askToDiscard(`Still to correct: ${invalidLabels.join(', ')}. Everything else is saved.`);
+      return confirmDiscard(`Still to correct: ${invalidLabels.join(', ')}. Everything else is saved.`);
     }
     showToast('success', 'Your details are saved.');
     return true;
   }
 
   async function leaveScreen(action: NavigationAction) {
-    // A second tap during the write would go back twice.
-    if (isLeaving.current) return;
-    isLeaving.current = true;
-    if (await saveBeforeLeaving()) navigation.dispatch(action);
-    isLeaving.current = false;
+    if (await saveAndConfirmExit()) navigation.dispatch(action);
   }
 
-  usePreventRemove(!isEqual(entries, storedDetails), ({ data }) => leaveScreen(data.action));
+  // Exclusive, because a second tap during the write would go back twice.
+  usePreventRemove(!isEqual(entries, storedDetails), ({ data }) =>
+    runExclusively(() => leaveScreen(data.action)),
+  );
 
-  const saveInBackground = useEffectEvent(() => {
+  useAppBackground(() => {
     // After a failure the entries stay in the form, and leaving the screen tries again and reports it.
     if (!isEqual(details, storedDetails)) storage.savePreparedBy(details).catch(() => {});
   });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') saveInBackground();
-    });
-    return () => subscription.remove();
-  }, []);
 
   return {
     entries,

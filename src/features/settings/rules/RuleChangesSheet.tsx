@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { splitChangeText, type RuleChange } from '../../../components/rules/listRuleChanges';
-import { Sheet } from '../../../ui/overlay/Sheet';
+import { Sheet, SheetTitle } from '../../../ui/overlay/Sheet';
 import { Text } from '../../../ui/Text';
 
 const TITLE = 'Edited rules';
@@ -25,14 +25,7 @@ function ValueTile({ label, text, isCurrent }: { label: string; text: string; is
 
 export function RuleChangesSheet({ changes }: { changes: RuleChange[] }) {
   return (
-    <Sheet
-      accessibilityLabel={TITLE}
-      header={
-        <Text role="heading" size="title" weight="bold">
-          {TITLE}
-        </Text>
-      }
-    >
+    <Sheet accessibilityLabel={TITLE} header={<SheetTitle title={TITLE} />}>
       {changes.map(({ label, builtInText, currentText }) => (
         <View key={label} accessible className="gap-1.5">
           <Text weight="medium">{label}</Text>

@@ -41,13 +41,13 @@ const GROUP_IDS = Object.keys(GROUP_ROWS) as RuleGroupId[];
 function RuleGroupRow({ groupId }: { groupId: RuleGroupId }) {
   const navigation = useNavigation();
   const ruleSet = useRuleSet();
-  const { title, summarise, sections } = RULE_GROUPS[groupId];
+  const { title, getSummary, sections } = RULE_GROUPS[groupId];
   const changeCount = listRuleChanges(ruleSet, sections).length;
   return (
     <ListRow
       glyph={GROUP_ROWS[groupId].glyph}
       title={title}
-      subtitle={summarise(ruleSet)}
+      subtitle={getSummary(ruleSet)}
       accessory={
         changeCount > 0 && (
           <View role="img" aria-label={`${changeCount} edited`}>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, renderApp, startApp } from '../../../../test/renderApp';
+import { advanceTime, renderApp, restartApp } from '../../../../test/renderApp';
 import {
   enterValue,
   getPill,
@@ -46,8 +46,7 @@ describe('an edited value', () => {
     const services = await renderGroup('Income tests');
     await enterValue('TDSR cap', '57.35');
 
-    screen.unmount();
-    await startApp(services);
+    await restartApp(services);
     await openGroup('Income tests');
 
     expect(getPill('TDSR cap')).toHaveTextContent('57.35%');

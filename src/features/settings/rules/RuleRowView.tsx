@@ -9,7 +9,7 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { BuiltInValue } from './BuiltInValue';
 import { RulePill } from './RulePill';
-import { TableColumns } from './TableColumns';
+import { RuleColumns } from './RuleColumns';
 import { useRuleEditor } from './useRuleEditor';
 
 interface RuleRowViewProps {
@@ -76,7 +76,7 @@ export function RuleRowView({ row: { label, hint, rules, removal }, table, chang
       {rules[0]?.kind === 'date' ? (
         controls
       ) : (
-        <TableColumns
+        <RuleColumns
           table={table}
           cells={label === null ? controls : [labelCell, ...controls]}
           action={removeButton}

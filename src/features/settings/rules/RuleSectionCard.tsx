@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../../ui/tokens';
 import { BuiltInValue } from './BuiltInValue';
 import { RuleRowView } from './RuleRowView';
-import { TableColumns } from './TableColumns';
+import { RuleColumns } from './RuleColumns';
 import { useRuleEditor } from './useRuleEditor';
 
 function TableHeading({ table }: { table: RuleTable }) {
@@ -21,7 +21,7 @@ function TableHeading({ table }: { table: RuleTable }) {
   ));
   return (
     <View aria-hidden className="py-2">
-      <TableColumns table={table} cells={cells} />
+      <RuleColumns table={table} cells={cells} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RuleTable } from '../../../components/rules/rule';
 
-interface TableColumnsProps {
+interface RuleColumnsProps {
   table?: RuleTable;
   /** The first takes the spare width; the others line up at the right. */
   cells: ReactNode[];
@@ -10,7 +10,7 @@ interface TableColumnsProps {
 }
 
 /** The layout that a table's heading and its rows share. */
-export function TableColumns({ table, cells: [firstCell, ...valueCells], action }: TableColumnsProps) {
+export function RuleColumns({ table, cells: [firstCell, ...valueCells], action }: RuleColumnsProps) {
   return (
     <View className="flex-row items-center gap-1">
       <View className="flex-1 items-start">{firstCell}</View>
