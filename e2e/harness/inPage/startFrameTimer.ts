@@ -9,12 +9,12 @@ function waitForFrameEnd(): Promise<number> {
   });
 }
 
-/** False for an empty view, such as the double-tap guard that a timer removes after a sheet has opened. */
-function changesText({ type, addedNodes, removedNodes }: MutationRecord): boolean {
-  return type === 'characterData' || [...addedNodes, ...removedNodes].some((node) => node.textContent);
+/** A removal does not count: timers remove a closed dialog and the double-tap guard long after the result shows. */
+function showsNewText({ type, addedNodes }: MutationRecord): boolean {
+  return type === 'characterData' || [...addedNodes].some((node) => node.textContent);
 }
 
-/** Times the next `eventType` event up to the last frame that changes text. */
+/** Times the next `eventType` event up to the last frame that shows new text. */
 export function startFrameTimer(eventType: string) {
   let eventTime: number | undefined;
   let lastFrameEnd: Promise<number> | undefined;
@@ -24,7 +24,7 @@ export function startFrameTimer(eventType: string) {
   }
 
   const observer = new MutationObserver((records) => {
-    if (eventTime !== undefined && records.some(changesText)) lastFrameEnd = waitForFrameEnd();
+    if (eventTime !== undefined && records.some(showsNewText)) lastFrameEnd = waitForFrameEnd();
   });
   observer.observe(document, { subtree: true, childList: true, characterData: true });
   window.addEventListener(eventType, recordEventTime, { capture: true, once: true });
