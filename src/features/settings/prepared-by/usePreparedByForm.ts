@@ -11,7 +11,7 @@ import { DETAIL_FIELDS, parseDetails } from './detailFields';
 
 /**
  * Valid entries are saved when the user leaves the screen or the app. Leaving asks first if an entry is invalid or
- * the write failed. Not on each keystroke, because a write rewrites every profile.
+ * the write failed. Not on each keystroke, because each write is a database transaction.
  */
 export function usePreparedByForm() {
   const navigation = useNavigation();
