@@ -1,7 +1,8 @@
-import type { EligibilityIssue } from '../domain';
+import type { EligibilityIssue, Plan } from '../domain';
 import { formatMoney } from '../format/number';
+import type { Warning } from './schedule/describeShortfall';
 
-export interface EligibilityText {
+interface EligibilityText {
   reason: string;
   /** The inputs that decide it, by their labels in the Planner. */
   decidingInput: string;
@@ -42,4 +43,11 @@ export function describeEligibilityIssue(issue: EligibilityIssue): EligibilityTe
         decidingInput: 'Monthly income and Variable income',
       };
   }
+}
+
+/** null for an eligible purchase. */
+export function describeIneligibility({ assessment: { eligibilityIssues } }: Plan): Warning | null {
+  if (eligibilityIssues.length === 0) return null;
+  const reasons = eligibilityIssues.map((issue) => describeEligibilityIssue(issue).reason);
+  return { title: 'You can’t make this purchase.', message: reasons.join(' ') };
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_BOTTOM_PADDING = 12;
 
-/** Pins a pushed screen's main action above the home bar. */
+/** Pins a pushed or modal screen's main action above the home bar. */
 export function BottomBar({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (

@@ -3,9 +3,9 @@ import { Text, type TextProps } from './Text';
 import { TEXT_SIZES, type ColorToken, type TextSize } from './tokens';
 
 const SIGN_SCALE = 0.72;
-// Advance widths of bold tabular Inter, in em.
-const DIGIT_WIDTH_EM = 0.65;
-const COMMA_WIDTH_EM = 0.28;
+// Advance widths of semibold and bold tabular Inter, in em.
+export const DIGIT_WIDTH_EM = 0.65;
+export const COMMA_WIDTH_EM = 0.28;
 const SIGN_WIDTH_EM = 1.36 * SIGN_SCALE;
 
 /** The width of a `Money` at a font size of 1. */

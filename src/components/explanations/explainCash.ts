@@ -1,8 +1,9 @@
 import { isUpfrontStage, sumStages, type Plan, type Stage } from '../../domain';
 import { formatMoney, formatPercent } from '../../format/number';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeDueDate } from '../stageText';
 import { describeLendingBase, describeLtvTier } from './explainMaxLoan';
-import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
+import type { Explanation, ExplanationSource } from './explanation';
 
 function describeMinCash(plan: Plan): string {
   const { purchase, loanTerms } = plan.assessment;
@@ -15,7 +16,7 @@ export function explainMinCash(source: ExplanationSource): Explanation {
   const { plan } = source;
   const valuationGap = plan.price - plan.lendingBase;
   const cpfLimitExcess = plan.requiredCash - plan.minCash - valuationGap;
-  const rows = keepPresent([
+  const rows = omitAbsentItems([
     { label: 'Minimum cash downpayment', value: plan.minCash },
     valuationGap > 0 && {
       label: 'Price above the valuation',
@@ -35,7 +36,7 @@ export function explainMinCash(source: ExplanationSource): Explanation {
     value: plan.minCash,
     summary: describeMinCash(plan),
     rows: plan.requiredCash - plan.minCash >= 1 ? rows : [],
-    notes: keepPresent([
+    notes: omitAbsentItems([
       hasBankLoan && describeLtvTier(source),
       'Deposits paid in cash count towards it. Stamp duty and fees come on top.',
     ]),
@@ -43,7 +44,7 @@ export function explainMinCash(source: ExplanationSource): Explanation {
 }
 
 function describeUpfrontStage(stage: Stage, cpfMinimumBalance: number): string {
-  return keepPresent([
+  return omitAbsentItems([
     describeDueDate(stage),
     stage.fromCpf >= 1 && `CPF pays ${formatMoney(stage.fromCpf)}`,
     stage.due.definition.isCpfBlocked && 'cash only',

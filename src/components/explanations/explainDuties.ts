@@ -1,7 +1,8 @@
 import type { AbsdRefund, AbsdRemission, Buyer, Plan } from '../../domain';
 import { formatCount, formatMoney, formatPercent } from '../../format/number';
 import { PROPERTY_ORDINALS, RESIDENCY_LABELS } from '../labels';
-import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
+import { omitAbsentItems } from '../omitAbsentItems';
+import type { Explanation, ExplanationSource } from './explanation';
 
 const REMISSION_NOTES: Record<AbsdRemission, string> = {
   SUBSIDISED_HOME: 'There is no ABSD on an HDB flat or a new EC bought with a citizen.',
@@ -66,7 +67,7 @@ export function explainAbsd(source: ExplanationSource): Explanation {
       })),
       { label: 'Rate charged', value: formatPercent(ratePct), isTotal: true },
     ],
-    notes: keepPresent([
+    notes: omitAbsentItems([
       remission && REMISSION_NOTES[remission],
       hasSeveralBuyers && ratePct > 0 && 'The highest rate among the buyers applies to the whole home.',
       refund && describeRefund(refund, source),

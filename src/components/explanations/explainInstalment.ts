@@ -1,8 +1,9 @@
 import { determineRepayment, splitInstalment } from '../../domain';
 import { formatCount, formatMoney, formatPercent } from '../../format/number';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeCpfCap } from './describeCpfCap';
 import { describeTenureCut } from './explainMaxLoan';
-import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
+import type { Explanation, ExplanationSource } from './explanation';
 
 export function explainInstalment(source: ExplanationSource): Explanation {
   const { plan } = source;
@@ -14,7 +15,7 @@ export function explainInstalment(source: ExplanationSource): Explanation {
       ...heading,
       summary: 'There is no loan, so there is nothing to repay.',
       rows: [],
-      notes: keepPresent([describeTenureCut(source)]),
+      notes: omitAbsentItems([describeTenureCut(source)]),
     };
   }
 
@@ -38,7 +39,7 @@ export function explainInstalment(source: ExplanationSource): Explanation {
         isTotal: true,
       },
     ],
-    notes: keepPresent([
+    notes: omitAbsentItems([
       describeTenureCut(source),
       plan.drawdowns.length > 1 &&
         `The loan is paid out in stages, so the instalment starts low and rises to ${formatMoney(repayment.peakInstalment)}. The Schedule shows each step.`,

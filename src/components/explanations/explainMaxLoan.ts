@@ -1,8 +1,9 @@
 import { calculateIncomeForFullLtv, type LoanLimitKind, type Plan, type ServicingTest } from '../../domain';
 import { formatCount, formatDecimal, formatMoney, formatPercent } from '../../format/number';
 import { formatFraction } from '../labels';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeTenureLimit } from './describeTenureLimit';
-import { keepPresent, type Explanation, type ExplanationSource } from './explanation';
+import type { Explanation, ExplanationSource } from './explanation';
 
 interface LoanLimit {
   kind: LoanLimitKind;
@@ -109,7 +110,7 @@ export function describeIncomeForFullLtv(plan: Plan): string | null {
   if (requiredIncome === null) return null;
   const { income, incomeCeiling } = plan.assessment;
   const extraIncome = Math.ceil(requiredIncome - income.assessedIncome);
-  return keepPresent([
+  return omitAbsentItems([
     `Income limits this loan. A counted income of ${formatMoney(requiredIncome)} a month,`,
     `${formatMoney(extraIncome)} more than now, would support the full ${formatMoney(plan.ltvLimit)}.`,
     plan.loanLimitAfterCpf !== null &&
@@ -137,7 +138,7 @@ export function explainMaxLoan(source: ExplanationSource): Explanation {
       barFraction: amount / largestAmount,
       badge: kind === plan.bindingLimit ? 'Lowest' : undefined,
     })),
-    notes: keepPresent([
+    notes: omitAbsentItems([
       describeIncomeForFullLtv(plan),
       describeLtvTier(source),
       describeTenureCut(source),

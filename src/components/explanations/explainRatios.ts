@@ -1,15 +1,16 @@
 import type { ServicingTest } from '../../domain';
 import { formatMoney, formatPercent, formatRatio } from '../../format/number';
 import { formatFraction } from '../labels';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeIncomeForFullLtv } from './explainMaxLoan';
-import { keepPresent, type Explanation, type ExplanationRow, type ExplanationSource } from './explanation';
+import type { Explanation, ExplanationRow, ExplanationSource } from './explanation';
 
 function describeIncome({ plan, ruleSet }: ExplanationSource): string {
   const { income, purchase } = plan.assessment;
   const variableText = purchase.isHdbLoan
     ? 'variable income'
     : `(${formatPercent(ruleSet.variableIncomeWeightPct)} of variable income, bonus and rent)`;
-  return keepPresent([
+  return omitAbsentItems([
     `${formatMoney(income.fixedIncome)} fixed salary`,
     income.assessedVariableIncome > 0 && `${formatMoney(income.assessedVariableIncome)} ${variableText}`,
     income.assetIncome > 0 &&
@@ -51,7 +52,7 @@ export function explainTdsr(source: ExplanationSource): Explanation {
     value: formatRatio(plan.tdsrPct),
     summary: describeResult(tdsrTest, plan.isTdsrPassed, 'All your debt payments'),
     rows: listRatioRows(source, tdsrTest, 'Other debts'),
-    notes: keepPresent([
+    notes: omitAbsentItems([
       plan.bindingLimit === 'TDSR' && describeIncomeForFullLtv(plan),
       purchase.isHdbLoan &&
         'HDB publishes no TDSR but does weigh your other debts, so this test stands in for its check.',
@@ -77,6 +78,6 @@ export function explainMsr(source: ExplanationSource): Explanation {
     value: formatRatio(plan.msrPct),
     summary: describeResult(msrTest, plan.isMsrPassed === true, 'Your housing payments'),
     rows: listRatioRows(source, msrTest, 'Other housing instalments'),
-    notes: keepPresent([plan.bindingLimit === 'MSR' && describeIncomeForFullLtv(plan)]),
+    notes: omitAbsentItems([plan.bindingLimit === 'MSR' && describeIncomeForFullLtv(plan)]),
   };
 }

@@ -27,8 +27,3 @@ export interface ExplanationSource {
   plan: Plan;
   ruleSet: RuleSet;
 }
-
-/** Drops the entries of a conditional list whose condition is false. */
-export function keepPresent<Item>(items: (Item | false | null)[]): Item[] {
-  return items.filter((item): item is Item => item !== false && item !== null);
-}

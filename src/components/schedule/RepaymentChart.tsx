@@ -7,7 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import { Card } from '../../ui/Card';
 import { Legend } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
-import { measureYearBars, type YearBar } from './yearBars';
+import { calculateYearBars, type YearBar } from './yearBars';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** In points. A drag that passes it sideways moves the selection, and one that passes it vertically scrolls. */
@@ -91,7 +91,8 @@ export function RepaymentChart({ years }: { years: AmortisationYear[] }) {
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // On iOS, `role="slider"` gives no adjustable trait, so VoiceOver could not step through the years.
+          accessibilityRole="adjustable"
           aria-label="Principal and interest by year"
           aria-valuemin={1}
           aria-valuemax={years.length}
@@ -102,7 +103,7 @@ export function RepaymentChart({ years }: { years: AmortisationYear[] }) {
           onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
           className="flex-row pt-3"
         >
-          {measureYearBars(years).map((bar, index) => (
+          {calculateYearBars(years).map((bar, index) => (
             <Bar key={bar.yearNumber} bar={bar} isSelected={index === selectedIndex} />
           ))}
         </View>

@@ -8,8 +8,8 @@ import {
   type Plan,
   type StageFlow,
 } from '../../domain';
-import { formatMoney, formatNumber } from '../../format/number';
-import { keepPresent } from '../explanations/explanation';
+import { formatDifference, formatMoney, formatNumber } from '../../format/number';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeDueDate } from '../stageText';
 import type { Table, TableGroup, TableRow } from './table';
 
@@ -27,7 +27,7 @@ const MOVEMENT_LABELS: Record<FundsMovementKind, string> = {
 };
 
 function formatChange(amount: number): string {
-  return amount === 0 ? '' : `${amount > 0 ? '+' : ''}${formatNumber(amount)}`;
+  return amount === 0 ? '' : formatDifference(amount);
 }
 
 function describeMovement({ kind, cash, cpf }: FundsMovement): TableRow {
@@ -92,7 +92,7 @@ function describeSetAside({ assessment: { cpf } }: Plan): string | null {
 export function listFundsNotes(plan: Plan): string[] {
   const { cpf, purchase } = plan.assessment;
   const unusedGrants = calculateUnusedGrants(plan);
-  return keepPresent([
+  return omitAbsentItems([
     describeSetAside(plan),
     cpf.refundToRetirementAccount > 0 &&
       `${formatMoney(cpf.refundToRetirementAccount)} of the CPF refund goes to the Retirement Account, and can’t pay for this home.`,

@@ -10,7 +10,7 @@ import {
 } from '../../domain';
 import { formatCount, formatMoney, formatNumber, formatPercent } from '../../format/number';
 import { describeCpfCap } from '../explanations/describeCpfCap';
-import { keepPresent } from '../explanations/explanation';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeDueDate } from '../stageText';
 import type { Payment } from './describePayments';
 import type { Table, TableRow, TitledTable } from './table';
@@ -83,7 +83,7 @@ function describeMonthlyPayment(repayment: Repayment, paymentCount: number, plan
     parts: [],
     funding: split,
     shortfall: null,
-    notes: keepPresent([
+    notes: omitAbsentItems([
       firstStep && secondStep
         ? `They start at ${formatMoney(firstStep.instalment)} and rise to this as the loan is paid out.`
         : null,

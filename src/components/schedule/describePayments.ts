@@ -7,9 +7,9 @@ import {
   type StageId,
 } from '../../domain';
 import { formatMoney, formatPercent } from '../../format/number';
-import { keepPresent } from '../explanations/explanation';
 import type { Funding } from '../funding';
 import { CHARGE_LABELS } from '../labels';
+import { omitAbsentItems } from '../omitAbsentItems';
 import { describeDueDate } from '../stageText';
 import { describeShortfall, type Warning } from './describeShortfall';
 
@@ -74,7 +74,7 @@ function describeStage(stage: Stage, plan: Plan): Payment {
     parts: hasOnePart ? [] : parts,
     funding: stage,
     shortfall: describeShortfall(stage, plan),
-    notes: keepPresent([
+    notes: omitAbsentItems([
       fromGrants > 0 && `CPF includes ${formatMoney(fromGrants)} of housing grants.`,
       stage.id === 'STAMP_DUTY' && describeDutyAndCpf(stage, plan),
       plan.assessment.purchase.route === 'NEW_LAUNCH' && (NEW_LAUNCH_NOTES[stage.id] ?? null),

@@ -7,7 +7,7 @@ import {
   type Stage,
 } from '../../domain';
 import { formatMoney } from '../../format/number';
-import { keepPresent } from '../explanations/explanation';
+import { omitAbsentItems } from '../omitAbsentItems';
 
 export interface Warning {
   /** A sentence in bold, before `message`. */
@@ -60,7 +60,7 @@ export function describeFirstShortfall({ stages, totalShortfall }: Plan): Warnin
   if (!firstShortStage) return null;
   return {
     title: `You run out ${describeDueTime(firstShortStage)}.`,
-    message: keepPresent([
+    message: omitAbsentItems([
       shortStages.length > 1 && `${shortStages.length} payments are short.`,
       `You need ${formatMoney(totalShortfall)} more in cash.`,
     ]).join(' '),

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { CARD_PADDING, MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN, TEXT_SIZES } from '../../ui/tokens';
+import { COMMA_WIDTH_EM, DIGIT_WIDTH_EM } from '../../ui/Money';
+import { MAX_COMPACT_FONT_SCALE, TEXT_SIZES } from '../../ui/tokens';
+import { useCardContentWidth } from '../../ui/useCardContentWidth';
 import { listTableRows, type Table } from './table';
 
-// Advance widths of semibold tabular Inter, in em. A letter of a heading is narrower, and in a smaller size.
-const DIGIT_WIDTH_EM = 0.65;
-const COMMA_WIDTH_EM = 0.28;
+/** Narrower than a digit, because a heading is in a smaller size. */
 const HEADING_LETTER_WIDTH_EM = 0.5;
 const COLUMN_GAP_EM = 0.6;
 
@@ -23,14 +23,14 @@ function estimateFigureWidthEm(text: string): number {
 /** Sizes the text and columns of a table in a full-width card, so that no figure wraps or is cut. */
 export function useTableLayout(table: Table): TableLayout {
   const { labelWidthEm } = table;
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const rows = listTableRows(table);
   const cellWidthsEm = table.cellHeadings.map((heading, index) => {
     const figureWidthsEm = rows.map(({ cells }) => estimateFigureWidthEm(cells[index] ?? ''));
     return COLUMN_GAP_EM + Math.max(heading.length * HEADING_LETTER_WIDTH_EM, ...figureWidthsEm);
   });
   const tableWidthEm = cellWidthsEm.reduce((sum, widthEm) => sum + widthEm, labelWidthEm);
-  const maxFontSize = (width - 2 * (SCREEN_MARGIN + CARD_PADDING)) / tableWidthEm;
+  const maxFontSize = useCardContentWidth() / tableWidthEm;
 
   const textSize = maxFontSize >= TEXT_SIZES.body.fontSize ? 'body' : 'label';
   const { fontSize } = TEXT_SIZES[textSize];

@@ -11,7 +11,7 @@ export interface YearBar {
   hasAxisLabel: boolean;
 }
 
-export function measureYearBars(years: AmortisationYear[]): YearBar[] {
+export function calculateYearBars(years: AmortisationYear[]): YearBar[] {
   const largestPayment = Math.max(...years.map(({ principal, interest }) => principal + interest));
   const labelInterval = years.length > MAX_FULLY_LABELLED_YEAR_COUNT ? AXIS_LABEL_INTERVAL_YEARS : 1;
   return years.map(({ yearNumber, principal, interest }) => ({

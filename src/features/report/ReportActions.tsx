@@ -1,18 +1,17 @@
 import Mail from 'lucide-react-native/icons/mail';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services/ServicesContext';
+import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/tokens';
+import { useExclusiveAction } from '../../ui/useExclusiveAction';
 import type { Report } from './model/report';
 import { emailReport, shareReport } from './sendReport';
 import { useReportPdf } from './useReportPdf';
-
-const MIN_BOTTOM_PADDING = 12;
 
 /** null until the phone has answered. */
 function useIsMailAvailable(): boolean | null {
@@ -26,16 +25,7 @@ function useIsMailAvailable(): boolean | null {
 
 function SendButtons({ uri, report, canEmail }: { uri: string; report: Report; canEmail: boolean }) {
   const services = useServices();
-  // A ref, because the second tap of a double tap can arrive before the next render.
-  const isSending = useRef(false);
-
-  async function sendOnce(sendReport: () => Promise<void>) {
-    if (isSending.current) return;
-    isSending.current = true;
-    await sendReport();
-    isSending.current = false;
-  }
-
+  const runExclusively = useExclusiveAction();
   return (
     <View className="flex-row gap-3">
       <Button
@@ -43,13 +33,13 @@ function SendButtons({ uri, report, canEmail }: { uri: string; report: Report; c
         variant="tinted"
         glyph={Mail}
         isDisabled={!canEmail}
-        onPress={() => sendOnce(() => emailReport(uri, report, services))}
+        onPress={() => runExclusively(() => emailReport(uri, report, services))}
         className="flex-1"
       />
       <Button
         label="Share"
         glyph={Share}
-        onPress={() => sendOnce(() => shareReport(uri, services))}
+        onPress={() => runExclusively(() => shareReport(uri, services))}
         className="flex-1"
       />
     </View>
@@ -68,29 +58,29 @@ function RetryRow({ onRetry }: { onRetry: () => void }) {
 }
 
 export function ReportActions({ report, fileName }: { report: Report; fileName: string }) {
-  const insets = useSafeAreaInsets();
   const isMailAvailable = useIsMailAvailable();
   const { result, retryPrint } = useReportPdf(report, fileName);
   return (
-    <View
-      className="gap-2 border-t border-border bg-surface px-4 pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
-    >
-      {result?.status === 'READY' && isMailAvailable === false && (
-        <Text
-          size="label"
-          color="secondary"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          className="text-center"
-        >
-          No mail account is set up. Use Share instead.
-        </Text>
-      )}
-      {result === null && <Button label="Making the PDF…" variant="secondary" isBusy onPress={retryPrint} />}
-      {result?.status === 'READY' && (
-        <SendButtons uri={result.uri} report={report} canEmail={isMailAvailable === true} />
-      )}
-      {result && result.status !== 'READY' && <RetryRow onRetry={retryPrint} />}
-    </View>
+    <BottomBar>
+      <View className="gap-2 pt-2">
+        {result?.status === 'READY' && isMailAvailable === false && (
+          <Text
+            size="label"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            className="text-center"
+          >
+            No mail account is set up. Use Share instead.
+          </Text>
+        )}
+        {result === null && (
+          <Button label="Making the PDF…" variant="secondary" isBusy onPress={retryPrint} />
+        )}
+        {result?.status === 'READY' && (
+          <SendButtons uri={result.uri} report={report} canEmail={isMailAvailable === true} />
+        )}
+        {result && result.status !== 'READY' && <RetryRow onRetry={retryPrint} />}
+      </View>
+    </BottomBar>
   );
 }

@@ -1,12 +1,11 @@
-import { describeEligibilityIssue } from '../../components/describeEligibilityIssue';
+import { describeIneligibility } from '../../components/describeEligibilityIssue';
 import { describeFirstShortfall } from '../../components/schedule/describeShortfall';
 import type { Plan } from '../../domain';
 import { Notice } from '../../ui/Notice';
 
 export function EligibilityNotice({ plan }: { plan: Plan }) {
-  const reasons = plan.assessment.eligibilityIssues.map((issue) => describeEligibilityIssue(issue).reason);
-  if (reasons.length === 0) return null;
-  return <Notice tone="warning" title="You can’t make this purchase." message={reasons.join(' ')} />;
+  const warning = describeIneligibility(plan);
+  return warning && <Notice tone="warning" {...warning} />;
 }
 
 export function ShortfallNotice({ plan }: { plan: Plan }) {

@@ -20,7 +20,7 @@ function getGroup(name) {
 }
 
 function getChart() {
-  return screen.getByRole('slider', { name: 'Principal and interest by year' });
+  return screen.getByRole('adjustable', { name: 'Principal and interest by year' });
 }
 
 function stepChart(actionName) {

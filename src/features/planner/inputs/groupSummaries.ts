@@ -1,5 +1,5 @@
 import { describeProperty } from '../../../components/labels';
-import { keepPresent } from '../../../components/explanations/explanation';
+import { omitAbsentItems } from '../../../components/omitAbsentItems';
 import type { Buyer, Residency } from '../../../domain';
 import { formatCount, formatMoney, formatNumber, formatPercent } from '../../../format/number';
 import type { PlanState } from '../../../storage';
@@ -32,7 +32,7 @@ export function summariseFunds({ plan }: PlanState): string {
   const { cash, cpf } = plan.assessment;
   const totalCash = cash.openingBalance + cash.saleProceeds + cash.otherFunds;
   const totalCpf = cpf.openingBalance + cpf.usableRefund + cpf.grants;
-  return keepPresent([
+  return omitAbsentItems([
     `Cash ${formatNumber(totalCash)}`,
     totalCpf > 0 && `CPF ${formatNumber(totalCpf)}`,
   ]).join(' · ');

@@ -1,5 +1,5 @@
-import { keepPresent } from '../../../components/explanations/explanation';
 import { LOAN_CAP_REASONS } from '../../../components/labels';
+import { omitAbsentItems } from '../../../components/omitAbsentItems';
 import { describeShortfall } from '../../../components/schedule/describeShortfall';
 import { describeDueDate } from '../../../components/stageText';
 import {
@@ -51,7 +51,7 @@ export function describePriceLimit(current: Outcome, ruleSet: RuleSet): { title:
   const stageText = `${stage.label} (${describeDueDate(stage).toLowerCase()})`;
   return {
     title: `Limited by ${describeConstraint(stage, plan)}`,
-    message: keepPresent([
+    message: omitAbsentItems([
       `${current.maxPrice === null ? 'Even at' : 'At'} ${formatMoney(plan.price)}, you fall short at ${stageText}.`,
       describeShortfall(stage, plan)?.message ?? null,
       isLoanRelevant(stage, plan) && describeLoan(plan),

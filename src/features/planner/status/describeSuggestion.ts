@@ -1,4 +1,4 @@
-import { keepPresent } from '../../../components/explanations/explanation';
+import { omitAbsentItems } from '../../../components/omitAbsentItems';
 import { describeDueDate } from '../../../components/stageText';
 import type { Outcome, Plan, StageId, Suggestion } from '../../../domain';
 import { formatDifference, formatMoney } from '../../../format/number';
@@ -78,7 +78,7 @@ export function describeSuggestion(suggestion: Suggestion, current: Outcome): Su
     title: describeAction(suggestion, current),
     changes: listInputChanges(current, suggestion),
     benefit: describeBenefit(suggestion, current),
-    effects: keepPresent([
+    effects: omitAbsentItems([
       plan.totalShortfall > 0 &&
         describeEffect('Still short', current.plan.totalShortfall, plan.totalShortfall),
       describeEffect('Highest price', current.maxPrice, maxPrice),

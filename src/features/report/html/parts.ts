@@ -33,7 +33,7 @@ export function renderColumns(left: HtmlContent, right: HtmlContent): Html {
   </div>`;
 }
 
-export function splitInHalf<Item>(items: Item[]): [Item[], Item[]] {
+export function splitItemsInHalf<Item>(items: Item[]): [Item[], Item[]] {
   const middleIndex = Math.ceil(items.length / 2);
   return [items.slice(0, middleIndex), items.slice(middleIndex)];
 }

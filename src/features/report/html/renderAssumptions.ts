@@ -7,7 +7,7 @@ import {
   renderNotes,
   renderSection,
   renderValue,
-  splitInHalf,
+  splitItemsInHalf,
 } from './parts';
 
 function renderValueRows(rows: ValueRow[]): Html {
@@ -23,7 +23,7 @@ function renderValueRows(rows: ValueRow[]): Html {
 }
 
 function renderInputGroup({ title, rows }: ValueGroup): Html {
-  const [leftRows, rightRows] = splitInHalf(rows);
+  const [leftRows, rightRows] = splitItemsInHalf(rows);
   return html`<div class="block inputs unbroken">
     <div><h3>${title}</h3></div>
     <div>${renderColumns(renderValueRows(leftRows), renderValueRows(rightRows))}</div>

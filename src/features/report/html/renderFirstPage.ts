@@ -10,9 +10,9 @@ import {
   type ReportSummary,
 } from '../model/report';
 import { html, type Html } from './html';
-import { renderColumns, renderNotes, renderSection, renderValue, splitInHalf } from './parts';
+import { renderColumns, renderNotes, renderSection, renderValue, splitItemsInHalf } from './parts';
 
-function renderMasthead({ title, subtitle, dateLines, preparedByLines }: Report): Html {
+function renderHeader({ title, subtitle, dateLines, preparedByLines }: Report): Html {
   return html`<header>
     <div class="heading">
       <p class="report-label">${REPORT_LABEL}</p>
@@ -48,7 +48,7 @@ function renderSummary({ status, headline, reasons, mainFigures, otherFigures }:
       ${reasons.length > 0 && html`<p class="reasons">${reasons.join(' ')}</p>`}
       <div class="figures">${mainFigures.map(renderFigure)}</div>
     </div>
-    ${splitInHalf(otherFigures).map((figures) => html`<div class="figures tiles">${figures.map(renderFigure)}</div>`)}`;
+    ${splitItemsInHalf(otherFigures).map((figures) => html`<div class="figures tiles">${figures.map(renderFigure)}</div>`)}`;
 }
 
 /** Each source has a labelled bar of its own, because the cash and CPF colours are the same grey in print. */
@@ -88,7 +88,7 @@ function renderFunding({ title, subtitle, amount, parts, funding, notes }: Payme
 
 export function renderFirstPage(report: Report): Html {
   return html`<div class="first-page">
-    ${renderMasthead(report)} ${renderSummary(report.summary)} ${renderFunding(report.totalPayment)}
+    ${renderHeader(report)} ${renderSummary(report.summary)} ${renderFunding(report.totalPayment)}
     <p class="disclaimer unbroken">${report.disclaimer}</p>
   </div>`;
 }

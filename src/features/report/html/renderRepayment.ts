@@ -1,12 +1,19 @@
 import { listFundingSegments } from '../../../components/funding';
 import type { Instalments } from '../../../components/schedule/describeInstalments';
 import { listTableRows, type TitledTable } from '../../../components/schedule/table';
-import { measureYearBars } from '../../../components/schedule/yearBars';
+import { calculateYearBars } from '../../../components/schedule/yearBars';
 import type { AmortisationYear } from '../../../domain';
 import { formatMoney } from '../../../format/number';
 import { SECTION_TITLES } from '../model/report';
 import { html, type Html } from './html';
-import { renderColumns, renderNotes, renderSection, renderTable, renderValue, splitInHalf } from './parts';
+import {
+  renderColumns,
+  renderNotes,
+  renderSection,
+  renderTable,
+  renderValue,
+  splitItemsInHalf,
+} from './parts';
 
 function renderTitledTable({ title, table, note }: TitledTable): Html {
   return html`${renderTable({ ...table, labelHeading: title }, listTableRows(table))}${note && renderNotes([note])}`;
@@ -30,7 +37,7 @@ function renderOverview({ headline, payment, loanAmount, totalInterest, rateRise
 }
 
 function renderChart(years: AmortisationYear[]): Html {
-  const bars = measureYearBars(years);
+  const bars = calculateYearBars(years);
   return html`<p class="legend detail">
       <span class="fill-loan"></span> Principal <span class="fill-neutral"></span> Interest
     </p>
@@ -49,7 +56,7 @@ function renderChart(years: AmortisationYear[]): Html {
 }
 
 function renderYears({ years, yearTable, yearNote }: Instalments): Html {
-  const [earlyRows, lateRows] = splitInHalf(listTableRows(yearTable));
+  const [earlyRows, lateRows] = splitItemsInHalf(listTableRows(yearTable));
   return html`<div class="subsection unbroken">
     ${renderChart(years)}
     ${renderColumns(renderTable(yearTable, earlyRows), lateRows.length > 0 && renderTable(yearTable, lateRows))}

@@ -3,9 +3,10 @@ import { explainCashNow, explainMinCash } from '../../../components/explanations
 import { explainAbsd, explainBsd } from '../../../components/explanations/explainDuties';
 import { explainMaxLoan } from '../../../components/explanations/explainMaxLoan';
 import { explainMsr, explainTdsr } from '../../../components/explanations/explainRatios';
-import { keepPresent, type Explanation } from '../../../components/explanations/explanation';
+import type { Explanation } from '../../../components/explanations/explanation';
 import { describeInputs } from '../../../components/inputs/describeInputs';
 import { describeProperty } from '../../../components/labels';
+import { omitAbsentItems } from '../../../components/omitAbsentItems';
 import { listRuleChanges } from '../../../components/rules/listRuleChanges';
 import { describeSaleWorksheet } from '../../../components/sale/describeSaleWorksheet';
 import { describeFundsFlow, listFundsNotes } from '../../../components/schedule/describeFundsFlow';
@@ -51,7 +52,7 @@ function listInputGroups({ planState, saleWorksheet }: ReportSource): ValueGroup
 }
 
 function listWorkings(planState: PlanState): Explanation[] {
-  const explanations = keepPresent([
+  const explanations = omitAbsentItems([
     explainMaxLoan(planState),
     explainTdsr(planState),
     planState.plan.assessment.msrTest && explainMsr(planState),

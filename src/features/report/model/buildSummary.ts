@@ -1,12 +1,7 @@
-import { describeEligibilityIssue } from '../../../components/describeEligibilityIssue';
+import { describeIneligibility } from '../../../components/describeEligibilityIssue';
+import { formatFraction } from '../../../components/labels';
 import { describeFirstShortfall } from '../../../components/schedule/describeShortfall';
-import {
-  convertFractionToPct,
-  determineRepayment,
-  type LoanLimitKind,
-  type Plan,
-  type ServicingTest,
-} from '../../../domain';
+import { determineRepayment, type LoanLimitKind, type Plan, type ServicingTest } from '../../../domain';
 import { formatCount, formatMoney, formatPercent, formatRatio } from '../../../format/number';
 import type { PlanState } from '../../../storage';
 import type { ReportFigure, ReportSummary } from './report';
@@ -19,13 +14,8 @@ const BINDING_LIMIT_DETAILS: Record<LoanLimitKind, string> = {
 };
 
 function describeOutcome(plan: Plan): Pick<ReportSummary, 'headline' | 'reasons'> {
-  const eligibilityReasons = plan.assessment.eligibilityIssues.map(
-    (issue) => describeEligibilityIssue(issue).reason,
-  );
-  if (eligibilityReasons.length > 0)
-    return { headline: 'You can’t make this purchase.', reasons: eligibilityReasons };
-  const shortfall = describeFirstShortfall(plan);
-  if (shortfall) return { headline: shortfall.title, reasons: [shortfall.message] };
+  const warning = describeIneligibility(plan) ?? describeFirstShortfall(plan);
+  if (warning) return { headline: warning.title, reasons: [warning.message] };
   return { headline: 'You can pay the price, duties and fees when each is due.', reasons: [] };
 }
 
@@ -48,7 +38,7 @@ function describeInstalment(plan: Plan): string {
 }
 
 function describeCap({ cap }: ServicingTest): string {
-  return `Limit ${formatPercent(convertFractionToPct(cap))} of income`;
+  return `Limit ${formatFraction(cap)} of income`;
 }
 
 function describeMsr({ assessment: { msrTest }, msrPct, isMsrPassed }: Plan): ReportFigure {

@@ -28,7 +28,7 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
   );
 }
 
-function Masthead({ report: { title, subtitle, dateLines, preparedByLines } }: SectionProps) {
+function ReportHeader({ report: { title, subtitle, dateLines, preparedByLines } }: SectionProps) {
   return (
     <Card className="gap-0.5 p-4">
       <Text size="label" weight="semibold" color="secondary">
@@ -58,7 +58,7 @@ function FirstPage({ report }: SectionProps) {
   return (
     <>
       <View className="gap-3">
-        <Masthead report={report} />
+        <ReportHeader report={report} />
         <SummaryPreview summary={report.summary} />
       </View>
       <Section title={SECTION_TITLES.funding}>

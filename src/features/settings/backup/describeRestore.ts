@@ -1,3 +1,4 @@
+import { omitAbsentItems } from '../../../components/omitAbsentItems';
 import type { Profile } from '../../../domain';
 import { formatCount, formatNumber } from '../../../format/number';
 import type { RestorePreview, RestoreResult } from '../../../storage';
@@ -26,14 +27,14 @@ function listChanges(
   profiles: Profile[],
   effect: 'ADD' | 'REPLACE',
 ): RestoreChange[] {
-  return [
+  return omitAbsentItems([
     profiles.length > 0 && {
       label: formatCount(profiles.length, 'profile'),
       detail: listNames(profiles, MAX_LISTED_NAME_COUNTS[effect]),
     },
     preview.rulesEffect === effect && { label: RULES_LABEL },
     preview.preparedByEffect === effect && { label: PREPARED_BY_LABEL },
-  ].filter((change) => change !== false);
+  ]);
 }
 
 export function listAdditions(preview: RestorePreview): RestoreChange[] {
@@ -46,12 +47,10 @@ export function listReplacements(preview: RestorePreview): RestoreChange[] {
 
 export function describeRestoreResult(result: RestoreResult): string {
   const { addedProfileCount, replacedProfileCount, hasRestoredRules, hasRestoredPreparedBy } = result;
-  return [
+  return omitAbsentItems([
     addedProfileCount > 0 && `${formatCount(addedProfileCount, 'profile')} added.`,
     replacedProfileCount > 0 && `${formatCount(replacedProfileCount, 'profile')} replaced.`,
     hasRestoredRules && `${RULES_LABEL} restored.`,
     hasRestoredPreparedBy && `${PREPARED_BY_LABEL} restored.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]).join(' ');
 }
