@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
@@ -27,28 +27,24 @@ export function ValuePill({
 }: ValuePillProps) {
   const { className, color } = TONES[isEdited ? 'warning' : 'accent'];
   return (
-    <View ref={ref} collapsable={false}>
-      <Touchable
-        aria-label={`${label}, ${text}`}
-        accessibilityHint={accessibilityHint}
-        onPress={onPress}
-        className="min-h-11 justify-center"
+    <Touchable
+      ref={ref}
+      aria-label={`${label}, ${text}`}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      className="min-h-11 justify-center"
+    >
+      <Text
+        size="heading"
+        weight="semibold"
+        color={color}
+        isTabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className={`min-w-14 overflow-hidden rounded-xl border-2 px-2.5 py-1 text-center ${className} ${isActive ? 'border-accent' : 'border-transparent'}`}
       >
-        <View
-          className={`min-w-14 items-center rounded-xl border-2 px-2.5 py-1 ${className} ${isActive ? 'border-accent' : 'border-transparent'}`}
-        >
-          <Text
-            size="heading"
-            weight="semibold"
-            color={color}
-            isTabular
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
-            {text}
-          </Text>
-        </View>
-      </Touchable>
-    </View>
+        {text}
+      </Text>
+    </Touchable>
   );
 }

@@ -6,6 +6,11 @@ import { Text } from '../Text';
 import { MAX_COMPACT_FONT_SCALE, TEXT_SIZES } from '../tokens';
 import { Slider, type SliderProps } from './Slider';
 
+const TOUCH_TARGET_HEIGHT = 44;
+/** The hint reaches into the padding of the touch targets above and below it. */
+const HINT_OVERLAP = 10;
+const BOTTOM_PADDING = 4;
+
 interface SliderFieldProps extends SliderProps {
   /** At most about 46 characters, which is one line at 360 pt. */
   hint?: string;
@@ -13,14 +18,18 @@ interface SliderFieldProps extends SliderProps {
   reset?: { label: string; onPress: () => void };
 }
 
-/** A labelled number with its keypad pill and slider. Its height does not depend on the value. */
+/** A labelled number with its keypad pill and slider. Its height is fixed, so a new value lays out no other row. */
 export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const labelHeight = Math.max(TOUCH_TARGET_HEIGHT, Math.ceil(2 * TEXT_SIZES.body.lineHeight * fontScale));
   const hintLineCount = fontScale > 1 ? 2 : 1;
+  const hintHeight = Math.ceil(hintLineCount * TEXT_SIZES.caption.lineHeight * fontScale);
+  const height =
+    labelHeight + (hint === undefined ? 0 : hintHeight - HINT_OVERLAP) + TOUCH_TARGET_HEIGHT + BOTTOM_PADDING;
   return (
-    <View className="pb-1">
-      <View className="flex-row items-center">
-        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="mr-1 flex-1">
+    <View style={{ height }}>
+      <View className="flex-row items-center" style={{ height: labelHeight }}>
+        <Text numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="mr-1 flex-1">
           {inputProps.label}
         </Text>
         {reset && (
@@ -35,7 +44,7 @@ export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldP
           numberOfLines={hintLineCount}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className="pointer-events-none -mb-1.5 -mt-1"
-          style={{ minHeight: Math.ceil(TEXT_SIZES.caption.lineHeight * fontScale * hintLineCount) }}
+          style={{ height: hintHeight }}
         >
           {hint}
         </Text>

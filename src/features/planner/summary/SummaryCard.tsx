@@ -9,12 +9,18 @@ import { StatusRow } from './StatusRow';
 /** Below this height, the whole card and the keypad leave no room for the edited row. */
 const UNFOLDED_MIN_WINDOW_HEIGHT = 800;
 
-/** Its height depends on no figure, so that a slider never moves under a finger. */
+const HEIGHT = 226;
+const FOLDED_HEIGHT = 108;
+
+/** Its height is fixed, so that a new figure neither moves a slider under a finger nor lays out the list again. */
 export function SummaryCard() {
   const { height } = useWindowDimensions();
   const isFolded = use(KeypadLayoutContext).isOpen && height < UNFOLDED_MIN_WINDOW_HEIGHT;
   return (
-    <View className="mx-4 mb-3 rounded-card bg-summary px-4 pb-2 pt-1">
+    <View
+      className="mx-4 mb-3 rounded-card bg-summary px-4 pt-1"
+      style={{ height: isFolded ? FOLDED_HEIGHT : HEIGHT }}
+    >
       <StatusRow />
       <LoanFigures isFolded={isFolded} />
       {!isFolded && (
