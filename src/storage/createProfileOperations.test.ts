@@ -8,7 +8,7 @@ import { MAX_PROFILE_COUNT, openStorage } from '.';
 const clientA = buildProfile({ name: 'Client A', ...buildPlanInput({ property: { price: 600_000 } }) });
 const clientB = buildProfile({ name: 'Client B', ...buildPlanInput({ property: { price: 1_400_000 } }) });
 
-async function openWithClientA() {
+async function openClientA() {
   const services = createFakeServices({ profiles: [clientA, clientB] });
   const storage = await openStorage(services);
   await storage.openProfile(clientA.id);
@@ -17,7 +17,7 @@ async function openWithClientA() {
 
 describe('saveProfileAs', () => {
   it('makes the new profile the open one, with no unsaved change', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     await commitPrice(storage, 850_000);
 
     const { id } = await storage.saveProfileAs('Client C');
@@ -26,7 +26,7 @@ describe('saveProfileAs', () => {
   });
 
   it('leaves the previous profile as it was', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     await commitPrice(storage, 850_000);
 
     await storage.saveProfileAs('Client C');
@@ -35,7 +35,7 @@ describe('saveProfileAs', () => {
   });
 
   it('trims the name and lists the profile first', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await storage.saveProfileAs('  Client C ');
 
@@ -47,13 +47,13 @@ describe('saveProfileAs', () => {
     ['x'.repeat(61), { code: 'NAME_TOO_LONG' }],
     [' CLIENT b ', { code: 'NAME_TAKEN', existingName: 'Client B' }],
   ])('rejects the name %j', async (name, failure) => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await expect(storage.saveProfileAs(name)).rejects.toMatchObject({ failure });
   });
 
   it('keeps one profile, with its id and creation time, when overwriting', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await storage.saveProfileAs('client b', { shouldOverwrite: true });
 
@@ -72,7 +72,7 @@ describe('saveProfileAs', () => {
   });
 
   it('rejects an out-of-range draft and names the field', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     await commitPrice(storage, 5);
 
     await expect(storage.saveProfileAs('Client C')).rejects.toMatchObject({
@@ -83,7 +83,7 @@ describe('saveProfileAs', () => {
 
 describe('saveProfile', () => {
   it('updates the open profile and its update time', async () => {
-    const { services, storage } = await openWithClientA();
+    const { services, storage } = await openClientA();
     await commitPrice(storage, 850_000);
 
     await storage.saveProfile();
@@ -96,7 +96,7 @@ describe('saveProfile', () => {
   });
 
   it('keeps an edit made during the write as an unsaved change', async () => {
-    const { services, storage } = await openWithClientA();
+    const { services, storage } = await openClientA();
     services.faults.hang('save');
     const save = storage.saveProfile();
     await storage.draft.persistDraft();
@@ -109,7 +109,7 @@ describe('saveProfile', () => {
   });
 
   it('leaves the change unsaved when the write fails', async () => {
-    const { services, storage } = await openWithClientA();
+    const { services, storage } = await openClientA();
     await commitPrice(storage, 850_000);
     services.faults.fail('save');
 
@@ -121,7 +121,7 @@ describe('saveProfile', () => {
 
 describe('renameProfile', () => {
   it('keeps unsaved changes to the open profile unsaved', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     await commitPrice(storage, 850_000);
 
     const profile = await storage.renameProfile(clientA.id, 'Client C');
@@ -131,7 +131,7 @@ describe('renameProfile', () => {
   });
 
   it("changes the case of a profile's own name without an overwrite", async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await storage.renameProfile(clientA.id, 'CLIENT A');
 
@@ -139,7 +139,7 @@ describe('renameProfile', () => {
   });
 
   it("rejects another profile's name", async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await expect(storage.renameProfile(clientA.id, 'Client B')).rejects.toMatchObject({
       failure: { code: 'NAME_TAKEN' },
@@ -147,7 +147,7 @@ describe('renameProfile', () => {
   });
 
   it('keeps unsaved changes when it overwrites the open profile', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     await commitPrice(storage, 850_000);
 
     await storage.renameProfile(clientB.id, 'Client A', { shouldOverwrite: true });
@@ -156,7 +156,7 @@ describe('renameProfile', () => {
   });
 
   it('opens the renamed profile when it overwrites the open one', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await storage.renameProfile(clientB.id, 'Client A', { shouldOverwrite: true });
 
@@ -167,7 +167,7 @@ describe('renameProfile', () => {
 
 describe('duplicateProfile', () => {
   it('copies the saved values, not the unsaved ones', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     await commitPrice(storage, 850_000);
 
     const copy = await storage.duplicateProfile(clientA.id);
@@ -176,7 +176,7 @@ describe('duplicateProfile', () => {
   });
 
   it('numbers a copy of a copy', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     const { id } = await storage.duplicateProfile(clientA.id);
 
     expect((await storage.duplicateProfile(id)).name).toBe('Client A copy 2');
@@ -192,7 +192,7 @@ describe('duplicateProfile', () => {
 
 describe('deleteProfile', () => {
   it('opens a blank profile in place of the open one', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
 
     await storage.deleteProfile(clientA.id);
 
@@ -204,7 +204,7 @@ describe('deleteProfile', () => {
   });
 
   it('keeps the draft when another profile is deleted', async () => {
-    const { storage } = await openWithClientA();
+    const { storage } = await openClientA();
     const expectedDraft = storage.draft.getDraft();
 
     await storage.deleteProfile(clientB.id);
@@ -215,20 +215,22 @@ describe('deleteProfile', () => {
 
 describe('at the profile limit, skipped rows included', () => {
   const profiles = buildProfiles(MAX_PROFILE_COUNT - 1);
-  const openAtLimit = () =>
+  const openFullStorage = () =>
     openStorage(createFakeServices({ profiles, rawRows: { corrupt: { name: '{' } } }));
   const expectedError = { failure: { code: 'PROFILE_LIMIT_REACHED' } };
 
   it('rejects a new profile', async () => {
-    await expect((await openAtLimit()).saveProfileAs('Client A')).rejects.toMatchObject(expectedError);
+    await expect((await openFullStorage()).saveProfileAs('Client A')).rejects.toMatchObject(expectedError);
   });
 
   it('rejects a duplicate', async () => {
-    await expect((await openAtLimit()).duplicateProfile(profiles[0].id)).rejects.toMatchObject(expectedError);
+    await expect((await openFullStorage()).duplicateProfile(profiles[0].id)).rejects.toMatchObject(
+      expectedError,
+    );
   });
 
   it('allows an overwrite', async () => {
-    const profile = await (await openAtLimit()).saveProfileAs('Client 1', { shouldOverwrite: true });
+    const profile = await (await openFullStorage()).saveProfileAs('Client 1', { shouldOverwrite: true });
 
     expect(profile.id).toBe(profiles[0].id);
   });

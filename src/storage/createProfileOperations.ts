@@ -6,7 +6,7 @@ import { createCopyName, findNameError } from './profileName';
 import { countProfileRows, findOpenProfile, findProfileByName, MAX_PROFILE_COUNT } from './savedState';
 import { StorageError } from './StorageError';
 
-export interface OverwriteOption {
+interface OverwriteOption {
   /** Replaces the profile that has the same name. Without it, that name rejects with `NAME_TAKEN`. */
   shouldOverwrite?: boolean;
 }

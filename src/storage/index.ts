@@ -2,12 +2,12 @@ export { MAX_BACKUP_SIZE_BYTES, parseBackup, type Backup } from './backup/backup
 export type { RestoreResult } from './backup/createBackupOperations';
 export type { RestorePreview } from './backup/previewRestore';
 export type { UnreadableReason } from './formats/decoding';
-export { createDraftFromProfile, type Draft } from './formats/draft';
+export type { Draft } from './formats/draft';
 export { EMPTY_PREPARED_BY, MAX_PREPARED_BY_LENGTH, type PreparedBy } from './formats/preparedBy';
 export * from './hooks';
 export { openStorage, type Storage } from './openStorage';
 export { createPlanState, type PlanState } from './planState';
-export { findNameError, type NameErrorCode } from './profileName';
+export { findNameError } from './profileName';
 export { MAX_PROFILE_COUNT, type SkippedProfile } from './savedState';
 export { StorageContext, useStorage } from './StorageContext';
 export { getStorageFailure, StorageError, type StorageFailure } from './StorageError';

@@ -11,21 +11,21 @@ const EDITED_DRAFT = {
   saleWorksheet: null,
 };
 
-async function openWithFakes(storedData = {}) {
+async function openFakeStorage(storedData = {}) {
   const services = createFakeServices(storedData);
   return { services, storage: await openStorage(services) };
 }
 
 describe('at start-up', () => {
   it('is blank on a first launch', async () => {
-    const { storage } = await openWithFakes();
+    const { storage } = await openFakeStorage();
 
     expect(storage.draft.getDraft().input).toBe(DEFAULT_PLAN_INPUT);
     expect(storage.draft).toMatchObject({ wasRestored: false, wasUnreadable: false });
   });
 
   it('restores a committed change', async () => {
-    const { services, storage } = await openWithFakes();
+    const { services, storage } = await openFakeStorage();
     await commitPrice(storage, 850_000);
 
     const restarted = await openStorage(services);
@@ -36,7 +36,7 @@ describe('at start-up', () => {
   it('reopens an unchanged profile without reporting restored work', async () => {
     const profile = buildProfile();
 
-    const { storage } = await openWithFakes({
+    const { storage } = await openFakeStorage({
       profiles: [profile],
       draft: { profileId: profile.id, input: DEFAULT_PLAN_INPUT },
     });
@@ -45,7 +45,7 @@ describe('at start-up', () => {
   });
 
   it('is blank when the stored draft is invalid', async () => {
-    const { storage } = await openWithFakes({ draft: { input: { buyers: [] } } });
+    const { storage } = await openFakeStorage({ draft: { input: { buyers: [] } } });
 
     expect([storage.draft.getDraft().input, storage.draft.wasUnreadable]).toEqual([DEFAULT_PLAN_INPUT, true]);
   });
@@ -53,7 +53,7 @@ describe('at start-up', () => {
 
 describe('writes', () => {
   it('are not caused by a preview', async () => {
-    const { services, storage } = await openWithFakes();
+    const { services, storage } = await openFakeStorage();
 
     storage.draft.previewDraft(EDITED_DRAFT);
     await new Promise(setImmediate);
@@ -62,7 +62,7 @@ describe('writes', () => {
   });
 
   it('include a preview when the app leaves the foreground', async () => {
-    const { services, storage } = await openWithFakes();
+    const { services, storage } = await openFakeStorage();
     storage.draft.previewDraft(EDITED_DRAFT);
 
     await storage.draft.persistDraft();
@@ -71,7 +71,7 @@ describe('writes', () => {
   });
 
   it('are merged for commits in quick succession, and touch only the draft table', async () => {
-    const { services, storage } = await openWithFakes();
+    const { services, storage } = await openFakeStorage();
 
     await Promise.all([700_000, 800_000, 900_000].map((price) => commitPrice(storage, price)));
 
@@ -79,7 +79,7 @@ describe('writes', () => {
   });
 
   it('never replace the stored draft with an invalid one', async () => {
-    const { services, storage } = await openWithFakes({ draft: EDITED_DRAFT });
+    const { services, storage } = await openFakeStorage({ draft: EDITED_DRAFT });
 
     await commitPrice(storage, NaN);
 
@@ -88,8 +88,8 @@ describe('writes', () => {
 });
 
 describe('a failed write', () => {
-  async function openWithFailingWrites() {
-    const { services, storage } = await openWithFakes();
+  async function openFailingStorage() {
+    const { services, storage } = await openFakeStorage();
     const listener = jest.fn();
     storage.draft.subscribeToWriteFailure(listener);
     services.faults.fail('saveDraft');
@@ -98,7 +98,7 @@ describe('a failed write', () => {
   }
 
   it('is reported once for consecutive failures', async () => {
-    const { storage, listener } = await openWithFailingWrites();
+    const { storage, listener } = await openFailingStorage();
 
     await commitPrice(storage, 800_000);
 
@@ -106,7 +106,7 @@ describe('a failed write', () => {
   });
 
   it('is reported again after a success', async () => {
-    const { services, storage, listener } = await openWithFailingWrites();
+    const { services, storage, listener } = await openFailingStorage();
     services.faults.clear('saveDraft');
     await commitPrice(storage, 800_000);
     services.faults.fail('saveDraft');
@@ -117,7 +117,7 @@ describe('a failed write', () => {
   });
 
   it('is retried by persistDraft', async () => {
-    const { services, storage } = await openWithFailingWrites();
+    const { services, storage } = await openFailingStorage();
     services.faults.clear('saveDraft');
 
     await storage.draft.persistDraft();

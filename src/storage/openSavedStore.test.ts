@@ -20,7 +20,7 @@ function launchStorage() {
   return openStorage(file.createServices());
 }
 
-async function launchWithProfiles(...names) {
+async function launchStorageWithProfiles(...names) {
   const storage = await launchStorage();
   for (const name of names) await storage.saveProfileAs(name);
   await storage.draft.persistDraft();
@@ -43,7 +43,7 @@ describe('after a restart', () => {
   });
 
   it('has the saved profiles, rules and prepared-by details', async () => {
-    const storage = await launchWithProfiles('Client A');
+    const storage = await launchStorageWithProfiles('Client A');
     await storage.saveRules(EDITED_RULE_SET);
     await storage.savePreparedBy({ ...EMPTY_PREPARED_BY, ceaNumber: 'R000000A' });
 
@@ -53,7 +53,7 @@ describe('after a restart', () => {
   });
 
   it('lacks the last profile once it is deleted', async () => {
-    const storage = await launchWithProfiles('Client A');
+    const storage = await launchStorageWithProfiles('Client A');
     await storage.deleteProfile(storage.getSavedState().profiles[0].id);
 
     expect(getProfileNames(await launchStorage())).toEqual([]);
@@ -87,7 +87,7 @@ describe('after a restart', () => {
     'half \uD83C',
     "'); DROP TABLE profiles; --",
   ])('has the name %j unchanged', async (name) => {
-    await launchWithProfiles(name);
+    await launchStorageWithProfiles(name);
 
     expect(getProfileNames(await launchStorage())).toEqual([name]);
   });
@@ -101,7 +101,7 @@ describe('after a restart', () => {
 
 describe('a write', () => {
   it('runs no statement on the row of another profile', async () => {
-    const storage = await launchWithProfiles('Client A', 'Client B');
+    const storage = await launchStorageWithProfiles('Client A', 'Client B');
     for (const statement of ['UPDATE', 'DELETE']) {
       file.executeSql(`CREATE TRIGGER refuse_${statement} BEFORE ${statement} ON profiles
         WHEN old.name = '"Client A"' BEGIN SELECT RAISE(ABORT, 'Client A was written'); END`);
@@ -117,7 +117,7 @@ describe('a write', () => {
 
 describe('a failed read', () => {
   it('rejects at each statement, and a retry finds everything', async () => {
-    const storage = await launchWithProfiles('Client A');
+    const storage = await launchStorageWithProfiles('Client A');
     await storage.saveRules(EDITED_RULE_SET);
     await commitPrice(storage, 850_000);
     const countBeforeLoad = file.getStatementCount();
@@ -185,7 +185,7 @@ describe('a failed write', () => {
   }
 
   it.each(Object.keys(writes))('of %s changes nothing, at each statement', async (writeName) => {
-    const storage = await launchWithProfiles('Client A', 'Client B');
+    const storage = await launchStorageWithProfiles('Client A', 'Client B');
     await storage.saveRules(EDITED_RULE_SET);
     await commitPrice(storage, 850_000);
 
@@ -211,7 +211,7 @@ describe('a failed write', () => {
   });
 
   it('on a full disk rejects with DISK_FULL and keeps the saved profiles', async () => {
-    const storage = await launchWithProfiles('Client A');
+    const storage = await launchStorageWithProfiles('Client A');
     file.fillDisk();
 
     const restore = restoreText(storage, buildBackupText({ profiles: buildProfiles(50) }));
@@ -237,7 +237,7 @@ describe.each([
   },
 ])('$description', ({ reason, assignment }) => {
   beforeEach(async () => {
-    await launchWithProfiles('Client B', 'Client A');
+    await launchStorageWithProfiles('Client B', 'Client A');
     file.executeSql(
       `ALTER TABLE profiles ADD notes; UPDATE profiles SET ${assignment} WHERE name = '"Client A"'`,
     );
@@ -278,13 +278,13 @@ describe.each([
   { description: 'invalid UTF-8', literal: "CAST(x'ff7b22' AS TEXT)" },
 ])('a row with a cell of $description', ({ literal }) => {
   it('is skipped, and is byte for byte the same after a later write', async () => {
-    await launchWithProfiles('Client A');
+    await launchStorageWithProfiles('Client A');
     file.executeSql(`UPDATE profiles SET funds = ${literal}`);
     const selectBytes = () =>
       file.selectRows(`SELECT hex(funds), loan FROM profiles WHERE name = '"Client A"'`);
     const expectedBytes = selectBytes();
 
-    const storage = await launchWithProfiles('Client B');
+    const storage = await launchStorageWithProfiles('Client B');
 
     expect(storage.getSavedState().skippedProfiles).toMatchObject([{ name: 'Client A', reason: 'CORRUPT' }]);
     expect(selectBytes()).toEqual(expectedBytes);
@@ -311,7 +311,7 @@ describe.each([
   it('are unchanged by other writes', async () => {
     const expectedRows = file.selectRows('SELECT rules FROM settings');
 
-    const storage = await launchWithProfiles('Client A');
+    const storage = await launchStorageWithProfiles('Client A');
     await storage.savePreparedBy({ ...EMPTY_PREPARED_BY, agency: 'Agency A' });
 
     expect(file.selectRows('SELECT rules FROM settings')).toEqual(expectedRows);

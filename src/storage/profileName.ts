@@ -1,6 +1,6 @@
 import { countCodePoints, getProfileNameKey, MAX_PROFILE_NAME_LENGTH } from '../domain';
 
-export type NameErrorCode = 'NAME_EMPTY' | 'NAME_TOO_LONG';
+type NameErrorCode = 'NAME_EMPTY' | 'NAME_TOO_LONG';
 
 /** Surrounding whitespace is not stored, so it does not count. */
 export function findNameError(name: string): NameErrorCode | null {

@@ -16,12 +16,12 @@ const ruleSet = { ...BUILT_IN_RULE_SET, hdbLtv: 0.8 };
 const otherRules = { basedOn: '2027-01-01', ruleSet: { ...BUILT_IN_RULE_SET, msrCap: 0.35 } };
 const preparedBy = { ...EMPTY_PREPARED_BY, agency: 'Agency A' };
 
-const openWith = (storedData) => openStorage(createFakeServices(storedData));
+const openFakeStorage = (storedData) => openStorage(createFakeServices(storedData));
 const buildBackup = (overrides) => parseBackup(buildBackupText(overrides));
 
 describe('previewRestore', () => {
   it('separates added, replacing and unchanged profiles', async () => {
-    const storage = await openWith({ profiles: [clientA, clientB] });
+    const storage = await openFakeStorage({ profiles: [clientA, clientB] });
     const backup = buildBackup({ profiles: [changedClientA, clientB, buildProfile({ name: 'Client C' })] });
 
     expect(storage.previewRestore(backup)).toMatchObject({
@@ -32,7 +32,7 @@ describe('previewRestore', () => {
   });
 
   it('says which settings are added and which are replaced', async () => {
-    const storage = await openWith({ ruleSet });
+    const storage = await openFakeStorage({ ruleSet });
 
     expect(storage.previewRestore(buildBackup({ rules: otherRules, preparedBy }))).toMatchObject({
       rulesEffect: 'REPLACE',
@@ -41,7 +41,7 @@ describe('previewRestore', () => {
   });
 
   it('counts unreadable stored rules as replaced', async () => {
-    const storage = await openWith({ ruleSet: { ...ruleSet, tdsrCap: 7 } });
+    const storage = await openFakeStorage({ ruleSet: { ...ruleSet, tdsrCap: 7 } });
 
     expect(storage.previewRestore(buildBackup({ rules: otherRules })).rulesEffect).toBe('REPLACE');
   });
@@ -49,8 +49,8 @@ describe('previewRestore', () => {
 
 describe('restoreBackup', () => {
   it('gives a new phone the same profiles, rules and prepared-by details', async () => {
-    const oldStorage = await openWith({ profiles: [clientA, clientB], ruleSet, preparedBy });
-    const newStorage = await openWith({});
+    const oldStorage = await openFakeStorage({ profiles: [clientA, clientB], ruleSet, preparedBy });
+    const newStorage = await openFakeStorage({});
 
     await newStorage.restoreBackup(parseBackup(await oldStorage.createBackup()), { shouldReplace: false });
 
@@ -58,7 +58,7 @@ describe('restoreBackup', () => {
   });
 
   it('only adds what is missing without shouldReplace', async () => {
-    const storage = await openWith({ profiles: [clientA], ruleSet });
+    const storage = await openFakeStorage({ profiles: [clientA], ruleSet });
     const backup = buildBackup({ profiles: [changedClientA, clientB], rules: otherRules });
 
     await storage.restoreBackup(backup, { shouldReplace: false });
@@ -67,7 +67,7 @@ describe('restoreBackup', () => {
   });
 
   it('replaces the profile of the same name and the rules with shouldReplace', async () => {
-    const storage = await openWith({ profiles: [clientA], ruleSet });
+    const storage = await openFakeStorage({ profiles: [clientA], ruleSet });
 
     await storage.restoreBackup(buildBackup({ profiles: [changedClientA], rules: otherRules }), {
       shouldReplace: true,
@@ -80,7 +80,7 @@ describe('restoreBackup', () => {
   });
 
   it('keeps the profiles and settings that the backup lacks', async () => {
-    const storage = await openWith({ profiles: [clientA], ruleSet, preparedBy });
+    const storage = await openFakeStorage({ profiles: [clientA], ruleSet, preparedBy });
     const expectedState = storage.getSavedState();
 
     await storage.restoreBackup(buildBackup({}), { shouldReplace: true });
@@ -89,7 +89,7 @@ describe('restoreBackup', () => {
   });
 
   it('keeps a profile that was renamed after the backup', async () => {
-    const storage = await openWith({ profiles: [{ ...clientA, name: 'Client C' }] });
+    const storage = await openFakeStorage({ profiles: [{ ...clientA, name: 'Client C' }] });
 
     await storage.restoreBackup(buildBackup({ profiles: [clientA] }), { shouldReplace: true });
 
@@ -110,7 +110,7 @@ describe('restoreBackup', () => {
   });
 
   it('keeps both of two backup profiles with one name and one id', async () => {
-    const storage = await openWith({});
+    const storage = await openFakeStorage({});
 
     await storage.restoreBackup(buildBackup({ profiles: [clientA, clientA] }), { shouldReplace: true });
 
@@ -119,7 +119,7 @@ describe('restoreBackup', () => {
   });
 
   it('reloads the open profile when it is replaced', async () => {
-    const storage = await openWith({ profiles: [clientA] });
+    const storage = await openFakeStorage({ profiles: [clientA] });
     await storage.openProfile(clientA.id);
 
     await storage.restoreBackup(buildBackup({ profiles: [changedClientA] }), { shouldReplace: true });
@@ -128,7 +128,7 @@ describe('restoreBackup', () => {
   });
 
   it('keeps unsaved changes when the open profile is replaced', async () => {
-    const storage = await openWith({ profiles: [clientA] });
+    const storage = await openFakeStorage({ profiles: [clientA] });
     await storage.openProfile(clientA.id);
     await commitPrice(storage, 850_000);
 
@@ -138,7 +138,7 @@ describe('restoreBackup', () => {
   });
 
   it('rejects a backup that would pass the profile limit, and changes nothing', async () => {
-    const storage = await openWith({ profiles: [clientA] });
+    const storage = await openFakeStorage({ profiles: [clientA] });
     const backup = buildBackup({ profiles: buildProfiles(MAX_PROFILE_COUNT) });
 
     await expect(storage.restoreBackup(backup, { shouldReplace: true })).rejects.toMatchObject({

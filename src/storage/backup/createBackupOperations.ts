@@ -5,7 +5,7 @@ import { hasUnsavedChanges } from '../savedState';
 import { serializeBackup, type Backup } from './backupFile';
 import { previewRestore, type RestorePreview, type SettingEffect } from './previewRestore';
 
-export interface RestoreOption {
+interface RestoreOption {
   /** False keeps every saved profile and setting, and only adds what is missing. */
   shouldReplace: boolean;
 }
