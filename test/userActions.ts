@@ -46,7 +46,7 @@ export async function enterValue(label: string, keys: string) {
 }
 
 export function getNativeSlider(label: string) {
-  return screen.getByRole('slider', { name: label }).findByType(NativeSlider);
+  return screen.getByRole('adjustable', { name: label }).findByType(NativeSlider);
 }
 
 /** Starts a drag and moves through `values`, each a stop of `range`. The finger stays down. */

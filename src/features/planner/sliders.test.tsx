@@ -66,7 +66,7 @@ describe('a slider', () => {
     await renderAppWithInput({ loan: { ratePct: 1.68 } });
     await pressButton('Loan');
 
-    fireEvent(screen.getByRole('slider', { name: 'Interest rate' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Interest rate' }), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
 

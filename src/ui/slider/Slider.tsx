@@ -44,7 +44,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // React Native gives VoiceOver the adjustable trait for this name only, not for role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={lastIndex}
