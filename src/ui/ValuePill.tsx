@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
@@ -34,17 +34,20 @@ export function ValuePill({
       onPress={onPress}
       className="min-h-11 justify-center"
     >
-      <Text
-        size="heading"
-        weight="semibold"
-        color={color}
-        isTabular
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        className={`min-w-14 overflow-hidden rounded-xl border-2 px-2.5 py-1 text-center ${className} ${isActive ? 'border-accent' : 'border-transparent'}`}
+      <View
+        className={`min-w-14 items-center rounded-xl border-2 px-2.5 py-1 ${className} ${isActive ? 'border-accent' : 'border-transparent'}`}
       >
-        {text}
-      </Text>
+        <Text
+          size="heading"
+          weight="semibold"
+          color={color}
+          isTabular
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {text}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -5,10 +5,10 @@ import type { Plan } from '../../../domain';
 import { usePlanSelector } from '../../../storage';
 import { estimateMoneyWidthEm, Money } from '../../../ui/Money';
 import { TEXT_SIZES } from '../../../ui/tokens';
+import { useCardContentWidth } from '../../../ui/useCardContentWidth';
 import { usePlanView } from '../usePlanView';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
 import { SummaryText } from './SummaryText';
-import { useSummaryWidth } from './columns';
 
 const COLUMN_GAP = 8;
 /** Columns keep the width of this amount at least, so that ordinary figures do not move them. */
@@ -61,7 +61,7 @@ export function CashFigures() {
   const widthsEm = usePlanView(({ plan }) =>
     FIGURES.map(({ planKey }) => estimateMoneyWidthEm(Math.max(MIN_COLUMN_AMOUNT, plan[planKey]))),
   );
-  const availableWidth = useSummaryWidth() - COLUMN_GAP * (FIGURES.length - 1);
+  const availableWidth = useCardContentWidth() - COLUMN_GAP * (FIGURES.length - 1);
   const requiredWidth = widthsEm.reduce((sum, widthEm) => sum + widthEm, 0) * TEXT_SIZES.body.fontSize;
   const fitScale = Math.min(1, availableWidth / requiredWidth);
   return (

@@ -6,7 +6,8 @@ import { formatNumber, formatPercent } from '../../../format/number';
 import { usePlanSelector, type PlanState } from '../../../storage';
 import { estimateMoneyWidthEm, Money } from '../../../ui/Money';
 import { TEXT_SIZES } from '../../../ui/tokens';
-import { COLUMN_GAP, LEFT_COLUMN_SHARE, useSummaryWidth } from './columns';
+import { useCardContentWidth } from '../../../ui/useCardContentWidth';
+import { COLUMN_GAP, LEFT_COLUMN_SHARE } from './columns';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
 import { LiveText, SummaryText } from './SummaryText';
 
@@ -83,7 +84,7 @@ function Detail({ figure, columnWidth }: FigurePartProps) {
 }
 
 function LoanFigure({ figure, isFolded }: { figure: LoanFigureDefinition; isFolded: boolean }) {
-  const columnWidth = (useSummaryWidth() - COLUMN_GAP) * figure.columnShare;
+  const columnWidth = (useCardContentWidth() - COLUMN_GAP) * figure.columnShare;
   return (
     <ExplainedFigure explain={figure.explain} flexGrow={figure.columnShare}>
       <LiveText selectText={figure.selectLabel} />
