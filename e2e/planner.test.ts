@@ -45,7 +45,7 @@ describe('a slider drag', () => {
   }
 
   for (const label of ['Age', 'Properties owned', 'Housing loans']) {
-    testApp(`keeps ${label} under the finger while it shows other rows`, {}, async (page) => {
+    testApp(`keeps ${label} under the finger when it would show other rows`, {}, async (page) => {
       const positions = new Set();
 
       await dragSlider(page, label, 1, {
@@ -132,4 +132,12 @@ testApp('a group that opens below the screen scrolls into view', {}, async (page
   const header = await getBox(page.getByRole('button', { name: 'Funds', exact: true }));
 
   assert.equal(Math.round(header.y - (summary.y + summary.height)), 12);
+});
+
+testApp('a row that is off screen during a drag is current after the release', {}, async (page) => {
+  await tapButton(page, 'Loan');
+
+  await dragSlider(page, 'Housing loans', 1 / 3);
+
+  assert.equal(await getValueText(page, 'Loan amount'), 'S$450,000');
 });

@@ -16,6 +16,8 @@ export interface DraftStore {
   subscribe: Subscribe;
   /** Sets the draft in memory only, for each event of a gesture. */
   previewDraft(draft: Draft): void;
+  /** True from `previewDraft` until the next `commitDraft`. */
+  isPreviewing(): boolean;
   /** Sets the draft and starts `persistDraft`, at the end of a gesture. */
   commitDraft(draft: Draft): void;
   /** Writes the draft if it changed. Never rejects: a failure goes to `subscribeToWriteFailure`. */
@@ -43,6 +45,7 @@ export async function openDraftStore(persistence: Persistence, savedState: Saved
   const hasWriteFailed = createObservable(false);
   const enqueueTask = createTaskQueue();
   let persistedDraft: Draft = initialDraft;
+  let isPreviewing = false;
 
   // Reads the draft when its turn comes, so that the commits queued behind one write cause one more write.
   async function writeLatestDraft() {
@@ -64,8 +67,13 @@ export async function openDraftStore(persistence: Persistence, savedState: Saved
   return {
     getDraft: draft.getValue,
     subscribe: draft.subscribe,
-    previewDraft: draft.setValue,
+    previewDraft(nextDraft) {
+      isPreviewing = true;
+      draft.setValue(nextDraft);
+    },
+    isPreviewing: () => isPreviewing,
     commitDraft(nextDraft) {
+      isPreviewing = false;
       draft.setValue(nextDraft);
       void persistDraft();
     },

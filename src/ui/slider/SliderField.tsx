@@ -1,4 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { KeypadPill } from '../keypad/KeypadPill';
@@ -16,10 +17,11 @@ interface SliderFieldProps extends SliderProps {
   hint?: string;
   /** The way back to a value that was estimated or followed another. */
   reset?: { label: string; onPress: () => void };
+  ref?: Ref<View>;
 }
 
 /** A labelled number with its keypad pill and slider. Its height is fixed, so a new value lays out no other row. */
-export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldProps) {
+export function SliderField({ hint, reset, marker, ref, ...inputProps }: SliderFieldProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const labelHeight = Math.max(TOUCH_TARGET_HEIGHT, Math.ceil(2 * TEXT_SIZES.body.lineHeight * fontScale));
   const hintLineCount = fontScale > 1 ? 2 : 1;
@@ -27,7 +29,7 @@ export function SliderField({ hint, reset, marker, ...inputProps }: SliderFieldP
   const height =
     labelHeight + (hint === undefined ? 0 : hintHeight - HINT_OVERLAP) + TOUCH_TARGET_HEIGHT + BOTTOM_PADDING;
   return (
-    <View style={{ height }}>
+    <View ref={ref} collapsable={false} style={{ height }}>
       <View className="flex-row items-center" style={{ height: labelHeight }}>
         <Text numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="mr-1 flex-1">
           {inputProps.label}

@@ -12,6 +12,7 @@ import { Chip } from '../../../ui/Chip';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { useCommitSubscription } from '../planSubscriptions';
 import { usePlanView } from '../usePlanView';
 import { ChoiceRow } from './ChoiceRow';
 import { NumberRow } from './NumberRow';
@@ -34,6 +35,8 @@ interface FieldListProps {
 
 export function FieldList({ title, fields, buyerIndex = 0, children }: FieldListProps) {
   const [isMoreOpen, setIsMoreOpen] = useState(false);
+  // Rows come and go only after a gesture, so that no slider moves under a finger.
+  const subscribe = useCommitSubscription();
   const { placements, setCount } = usePlanView((state) => {
     const context = createFieldContext(state, buyerIndex);
     const placements = fields.map((field) => getPlacement(field, context));
@@ -41,7 +44,7 @@ export function FieldList({ title, fields, buyerIndex = 0, children }: FieldList
       (field, index) => !isMoreOpen && placements[index] === 'MORE' && isFieldSet(field, context),
     );
     return { placements, setCount: setFields.length };
-  });
+  }, subscribe);
 
   function renderRows(placement: Placement) {
     return fields

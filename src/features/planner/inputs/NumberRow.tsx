@@ -1,13 +1,18 @@
+import { useRef } from 'react';
+import type { View } from 'react-native';
 import { createFieldContext, type NumberField } from '../../../components/inputs/inputField';
 import { LOAN_AMOUNT_FIELD } from '../../../components/inputs/loanFields';
 import type { PlanState } from '../../../storage';
 import { SliderField } from '../../../ui/slider/SliderField';
 import { useInputEditor } from '../useInputEditor';
+import { useOnScreenSubscription } from '../planSubscriptions';
 import { usePlanView } from '../usePlanView';
 
 export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerIndex: number }) {
   const { automatic } = field;
   const editor = useInputEditor();
+  const rowRef = useRef<View>(null);
+  const subscribe = useOnScreenSubscription(rowRef);
   const { value, hint, marker, isAutomatic } = usePlanView((state) => {
     const context = createFieldContext(state, buyerIndex);
     return {
@@ -16,7 +21,7 @@ export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerInde
       marker: field.getMarker?.(context),
       isAutomatic: automatic?.isActive(context),
     };
-  });
+  }, subscribe);
 
   function createUpdate(nextValue: number) {
     return (state: PlanState) => field.setValue(createFieldContext(state, buyerIndex), nextValue);
@@ -32,6 +37,7 @@ export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerInde
 
   return (
     <SliderField
+      ref={rowRef}
       label={field.label}
       unit={field.unit}
       range={field.range}
