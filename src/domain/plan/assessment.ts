@@ -61,6 +61,7 @@ export function assessBuyers(input: PlanInput, ruleSet: RuleSet): Assessment {
   const msrTest = purchase.isSubsidised
     ? { cap: ruleSet.msrCap, income: income.assessedIncome, debt: income.housingDebt }
     : null;
+  const incomeCeiling = findIncomeCeiling(input.buyers.length, purchase, ruleSet);
 
   return {
     purchase,
@@ -74,7 +75,7 @@ export function assessBuyers(input: PlanInput, ruleSet: RuleSet): Assessment {
     msrTest,
     msrLimit: msrTest && calculateServicingLimit(msrTest, annuityFactor),
     legalFees: input.costs.legalFees ?? (purchase.isHdbLoan ? ruleSet.hdbLegalFees : ruleSet.bankLegalFees),
-    incomeCeiling: findIncomeCeiling(input.buyers.length, purchase, ruleSet),
-    eligibilityIssues: listEligibilityIssues(input, purchase, income.grossIncome, ruleSet),
+    incomeCeiling,
+    eligibilityIssues: listEligibilityIssues(input, purchase, income.grossIncome, incomeCeiling, ruleSet),
   };
 }

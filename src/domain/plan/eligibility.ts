@@ -25,6 +25,7 @@ export function listEligibilityIssues(
   { buyers }: PlanInput,
   purchase: Purchase,
   grossIncome: number,
+  ceiling: number | null,
   ruleSet: RuleSet,
 ): EligibilityIssue[] {
   const issues: EligibilityIssue[] = [];
@@ -41,7 +42,6 @@ export function listEligibilityIssues(
     issues.push({ kind: 'SINGLE_BELOW_MIN_AGE', minAge: ruleSet.singleMinAge });
   }
 
-  const ceiling = findIncomeCeiling(buyers.length, purchase, ruleSet);
   if (ceiling !== null && grossIncome > ceiling) {
     issues.push({ kind: 'INCOME_ABOVE_CEILING', income: grossIncome, ceiling });
   }
