@@ -28,6 +28,11 @@ export const STATUS_STATES: ScreenState[] = [
     steps: openStatusSheet,
   },
   {
+    name: 'status-top-up-above-cash',
+    seed: seedOpenProfile({ funds: { cash: 50_000, cpfTopUp: 80_000 } }),
+    steps: openStatusSheet,
+  },
+  {
     name: 'status-applied',
     seed: seedOpenProfile({ buyers: [{ age: 41 }], funds: { cash: 100_000 } }),
     steps: async (page) => {

@@ -140,12 +140,11 @@ export const FUNDS_FIELDS: InputField[] = [
     ...bindGroup('funds', 'cpfTopUp'),
     getPlacement: (context) => choosePlacement(hasMember(context), 'MORE'),
     getHint: ({
-      input,
       plan: {
         assessment: { cpf },
       },
     }) =>
-      cpf.topUp < input.funds.cpfTopUp
+      cpf.isTopUpCut
         ? `Cut to your cash of ${formatMoney(cpf.topUp)}`
         : 'Cash that you move into the OA first',
   },

@@ -53,16 +53,21 @@ export function describeShortfall(stage: Stage, plan: Plan): Warning | null {
   };
 }
 
+function describeExtraCash({ totalShortfall, assessment: { cpf } }: Plan): string {
+  const condition = cpf.isTopUpCut ? `, with your CPF top-up lowered to ${formatMoney(cpf.topUp)}` : '';
+  return `You need ${formatMoney(totalShortfall)} more in cash${condition}.`;
+}
+
 /** When the money first runs out, and what would clear every shortfall. null if no stage is short. */
-export function describeFirstShortfall({ stages, totalShortfall }: Plan): Warning | null {
-  const shortStages = stages.filter(({ isShort }) => isShort);
+export function describeFirstShortfall(plan: Plan): Warning | null {
+  const shortStages = plan.stages.filter(({ isShort }) => isShort);
   const [firstShortStage] = shortStages;
   if (!firstShortStage) return null;
   return {
     title: `You run out ${describeDueTime(firstShortStage)}.`,
     message: omitAbsentItems([
       shortStages.length > 1 && `${shortStages.length} payments are short.`,
-      `You need ${formatMoney(totalShortfall)} more in cash.`,
+      describeExtraCash(plan),
     ]).join(' '),
   };
 }

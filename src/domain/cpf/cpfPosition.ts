@@ -9,6 +9,8 @@ export interface CpfPosition {
   /** The Ordinary Account (OA) before `topUp` and `withdrawal`. */
   enteredBalance: number;
   topUp: number;
+  /** `cpfTopUp` exceeds the cash, so a higher `cash` raises `topUp` before it raises the opening cash. */
+  isTopUpCut: boolean;
   withdrawal: number;
   openingBalance: number;
   /** What owners of another property must keep towards the Basic Retirement Sum. */
@@ -70,6 +72,7 @@ export function determineCpfPosition(
   return {
     enteredBalance,
     topUp,
+    isTopUpCut: hasMember && topUp < funds.cpfTopUp,
     withdrawal,
     openingBalance: enteredBalance + topUp - withdrawal,
     retirementSetAside,

@@ -91,7 +91,7 @@ export function payStages(
   });
 }
 
-/** Rounded up: the least whole-dollar amount of extra cash on day 0 that clears every shortfall. */
+/** Rounded up: the least whole-dollar amount of extra opening cash that clears every shortfall. */
 export function calculateTotalShortfall(stages: Stage[]): number {
   const shortfallSum = stages.reduce((sum, { shortfall }) => sum + shortfall, 0);
   return Math.max(0, Math.ceil(shortfallSum - SHORTFALL_TOLERANCE));

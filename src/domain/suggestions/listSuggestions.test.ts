@@ -1,6 +1,14 @@
 import fc from 'fast-check';
-import { BUILT_IN_RULE_SET, calculatePlan, findMaxPrice, listSuggestions, planInputSchema } from '..';
-import { planInputArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/arbitraries';
+import {
+  BUILT_IN_RULE_SET,
+  calculatePlan,
+  findMaxPrice,
+  INPUT_RANGES,
+  listSuggestions,
+  planInputSchema,
+  updateGroup,
+} from '..';
+import { createRangeArbitrary, planInputArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/arbitraries';
 import { buildPlanInput } from '../../../test/buildPlanInput';
 import { PURCHASE_CASES } from '../../../test/cases/purchaseCases';
 
@@ -81,11 +89,46 @@ describe('the suggestion to sell first', () => {
   });
 });
 
-describe('listSuggestions', () => {
+describe('the suggestion to add cash', () => {
   it('adds exactly the missing cash', () => {
     expect(findSuggestion('ADD_CASH', { funds: { cash: 100_000 } }).input.funds.cash).toBe(128_100);
   });
 
+  it('lowers a top-up above the cash to the amount that the plan uses', () => {
+    const { input } = findSuggestion('ADD_CASH', { funds: { cash: 50_000, cpfTopUp: 80_000 } });
+
+    expect(input.funds).toMatchObject({ cash: 128_100, cpfTopUp: 50_000 });
+  });
+
+  it('keeps the top-up of a household with no CPF member', () => {
+    const { input } = findSuggestion('ADD_CASH', {
+      buyers: [{ residency: 'FOREIGNER' }],
+      funds: { cash: 50_000, cpfTopUp: 80_000 },
+    });
+
+    expect(input.funds.cpfTopUp).toBe(80_000);
+  });
+
+  it('makes any short plan affordable by adding totalShortfall, with any top-up', () => {
+    const topUpArbitrary = fc.noBias(createRangeArbitrary(INPUT_RANGES.cpfAmount, 800_000));
+    const property = fc.property(planInputArbitrary, topUpArbitrary, (generatedInput, cpfTopUp) => {
+      const input = updateGroup(generatedInput, 'funds', { cpfTopUp });
+      const { affordabilityStatus, totalShortfall } = calculatePlan(input, BUILT_IN_RULE_SET);
+      const expectedCash = input.funds.cash + totalShortfall;
+      fc.pre(affordabilityStatus === 'NOT_AFFORDABLE' && expectedCash <= INPUT_RANGES.cashAmount.max);
+
+      const suggestion = listSuggestions(input, BUILT_IN_RULE_SET).find(({ kind }) => kind === 'ADD_CASH');
+
+      expect(suggestion).toMatchObject({
+        input: { funds: { cash: expectedCash } },
+        plan: { affordabilityStatus: 'AFFORDABLE' },
+      });
+    });
+    fc.assert(property, PROPERTY_TEST_OPTIONS);
+  });
+});
+
+describe('listSuggestions', () => {
   it('moves a set valuation with the price', () => {
     const { property } = findSuggestion('MAX_PRICE', {
       property: { price: 1_500_000, valuation: 1_480_000 },

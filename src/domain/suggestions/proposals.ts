@@ -68,9 +68,11 @@ function proposeSellingFirst({ input, plan }: Outcome) {
   );
 }
 
+/** Also lowers a cut `cpfTopUp` to the amount in use, because the added cash would otherwise go to the OA. */
 function proposeMissingCash({ input, plan }: Outcome) {
+  const { topUp, isTopUpCut } = plan.assessment.cpf;
   const cash = clampToRange(input.funds.cash + plan.totalShortfall, INPUT_RANGES.cashAmount);
-  return updateGroup(input, 'funds', { cash });
+  return updateGroup(input, 'funds', { cash, cpfTopUp: isTopUpCut ? topUp : input.funds.cpfTopUp });
 }
 
 function proposeMaxPrice({ input, plan, maxPrice }: Outcome) {

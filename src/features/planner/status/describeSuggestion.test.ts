@@ -10,6 +10,7 @@ const INPUT_LABELS = {
   isAmountManual: 'Loan amount',
   tenureYears: 'Tenure',
   cash: 'Cash on hand',
+  cpfTopUp: 'CPF top-up',
   saleStageId: 'Sale money arrives by',
   otherFundsStageId: 'Other funds arrive by',
   propertiesOwned: 'Properties owned',

@@ -17,6 +17,7 @@ const HOUSEHOLD_INPUTS: DescribeInput[] = [
   ],
   ['Tenure', ({ input }) => formatCount(input.loan.tenureYears, 'year')],
   ['Cash on hand', ({ input }) => formatMoney(input.funds.cash)],
+  ['CPF top-up', ({ input }) => formatMoney(input.funds.cpfTopUp)],
   ['Sale money arrives by', (outcome) => getStageLabel(outcome, outcome.plan.assessment.cash.saleStageId)],
   [
     'Other funds arrive by',

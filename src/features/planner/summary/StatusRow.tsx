@@ -12,7 +12,12 @@ import { SummaryText } from './SummaryText';
 
 function describeNextStep({ plan, getMaxPrice }: PlanState): string {
   if (plan.affordabilityStatus === 'NOT_ELIGIBLE') return 'See why';
-  if (plan.affordabilityStatus === 'NOT_AFFORDABLE') return `Need ${formatMoney(plan.totalShortfall)} more`;
+  if (plan.affordabilityStatus === 'NOT_AFFORDABLE') {
+    // With a cut top-up, adding `totalShortfall` to the cash would raise the top-up and leave a shortfall.
+    return plan.assessment.cpf.isTopUpCut
+      ? 'Top-up exceeds cash'
+      : `Need ${formatMoney(plan.totalShortfall)} more`;
+  }
   return `Up to ${formatMoney(getMaxPrice() ?? plan.price)}`;
 }
 

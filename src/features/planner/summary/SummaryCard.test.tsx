@@ -78,6 +78,12 @@ describe('the summary', () => {
     expect(screen.getByText('Need S$268,100 more')).toBeOnTheScreen();
   });
 
+  it('names the CPF top-up instead of an amount when added cash would go to the top-up', async () => {
+    await renderAppWithInput({ funds: { cash: 50_000, cpfTopUp: 80_000 } });
+
+    expect(getFigure('Not affordable, Top-up exceeds cash')).toBeOnTheScreen();
+  });
+
   it('shows the highest affordable price when the purchase is affordable', async () => {
     await renderApp();
 
