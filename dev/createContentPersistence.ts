@@ -14,7 +14,7 @@ export function createContentPersistence({
   applyFault,
 }: ContentBackend): Persistence {
   return {
-    createPersister: (store, { tableName, rowIds }) => ({
+    createPersister: (store, { tableName, rowIds, valueIds }) => ({
       async load() {
         await applyFault('load');
         const content = await readContent(tableName);
@@ -22,10 +22,14 @@ export function createContentPersistence({
       },
       async save() {
         await applyFault(tableName === 'draft' ? 'saveDraft' : 'save');
-        const table = { ...(rowIds && (await readContent(tableName))?.[0][tableName]) };
+        const [storedTables, storedValues] = (await readContent(tableName)) ?? [];
+        const table = { ...(rowIds && storedTables?.[tableName]) };
         rowIds?.forEach((id) => delete table[id]);
         Object.assign(table, store.getTable(tableName));
-        await writeContent(tableName, [{ [tableName]: table }, store.getValues()]);
+        const values = { ...storedValues };
+        valueIds?.forEach((id) => delete values[id]);
+        Object.assign(values, store.getValues());
+        await writeContent(tableName, [{ [tableName]: table }, values]);
       },
     }),
   };

@@ -21,6 +21,8 @@ export interface StoreLayout {
    * other row. Omitted, `save` replaces the whole table.
    */
   rowIds?: readonly string[];
+  /** Limits `save` to these values in the same way. Omitted, `save` writes no value. */
+  valueIds?: readonly string[];
 }
 
 /** Both methods reject on failure, and `save` is atomic. */

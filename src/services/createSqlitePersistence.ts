@@ -17,7 +17,7 @@ export function createSqlitePersistence(openDatabase: () => SQLiteDatabase): Per
   let database: SQLiteDatabase | undefined;
 
   return {
-    createPersister(store, { tableName, valuesTableName, rowIds }) {
+    createPersister(store, { tableName, valuesTableName, rowIds, valueIds = [] }) {
       // Opened on first use, so that a failure reaches the start-up screen's Retry.
       database ??= openDatabase();
       const condition = rowIds ? (`$tableName._id IN (${rowIds.map(quoteSqlText).join()})` as const) : 'true';
@@ -27,7 +27,7 @@ export function createSqlitePersistence(openDatabase: () => SQLiteDatabase): Per
         {
           mode: 'tabular',
           tables: { load: { [tableName]: tableName }, save: { [tableName]: { tableName, condition } } },
-          values: valuesTableName ? { load: true, save: true, tableName: valuesTableName } : {},
+          values: valuesTableName ? { load: true, save: [...valueIds], tableName: valuesTableName } : {},
         },
         undefined,
         rethrowError,

@@ -32,6 +32,9 @@ export interface DraftStore {
 
 export async function openDraftStore(persistence: Persistence, savedState: SavedState): Promise<DraftStore> {
   const store = createStore();
+  // TinyBase drops a cell that it cannot hold, such as a BLOB, and reports it only to this listener.
+  let wasCellDropped = false;
+  store.addInvalidCellListener(DRAFT_TABLE, ROW_ID, CELL_ID, () => (wasCellDropped = true));
   const persister = persistence.createPersister(store, { tableName: DRAFT_TABLE });
   await persister.load();
 
@@ -83,6 +86,6 @@ export async function openDraftStore(persistence: Persistence, savedState: Saved
         if (hasWriteFailed.getValue()) listener();
       }),
     wasRestored: hasUnsavedChanges(savedState, initialDraft),
-    wasUnreadable: storedText !== undefined && !decoded.isValid,
+    wasUnreadable: wasCellDropped || (storedText !== undefined && !decoded.isValid),
   };
 }

@@ -67,6 +67,25 @@ describe('after a restart', () => {
     expect((await launchStorage()).getPlanState().ruleSet).toBe(BUILT_IN_RULE_SET);
   });
 
+  it('has the prepared-by details once the rules are reset', async () => {
+    const preparedBy = { ...EMPTY_PREPARED_BY, agency: 'Agency A' };
+    const storage = await launchStorage();
+    await storage.saveRules(EDITED_RULE_SET);
+    await storage.savePreparedBy(preparedBy);
+    await storage.resetRules();
+
+    expect((await launchStorage()).getSavedState()).toMatchObject({ editedRules: null, preparedBy });
+  });
+
+  it('has rules that were saved after a reset', async () => {
+    const storage = await launchStorage();
+    await storage.saveRules({ ...BUILT_IN_RULE_SET, tdsrCap: 0.6 });
+    await storage.resetRules();
+    await storage.saveRules(EDITED_RULE_SET);
+
+    expect((await launchStorage()).getPlanState().ruleSet).toEqual(EDITED_RULE_SET);
+  });
+
   it('has both a draft and a profile that were written at the same time', async () => {
     const storage = await launchStorage();
     await Promise.all([commitPrice(storage, 850_000), storage.saveProfileAs('Client A')]);
@@ -276,8 +295,27 @@ describe.each([
 describe.each([
   { description: 'binary data', literal: "x'00ff10'" },
   { description: 'invalid UTF-8', literal: "CAST(x'ff7b22' AS TEXT)" },
-])('a row with a cell of $description', ({ literal }) => {
-  it('is skipped, and is byte for byte the same after a later write', async () => {
+])('a cell of $description', ({ literal }) => {
+  it('in the draft is reported', async () => {
+    await commitPrice(await launchStorage(), 850_000);
+    file.executeSql(`UPDATE draft SET content = ${literal}`);
+
+    expect((await launchStorage()).draft.wasUnreadable).toBe(true);
+  });
+
+  it('in the prepared-by details is byte for byte the same after later writes', async () => {
+    await (await launchStorage()).savePreparedBy({ ...EMPTY_PREPARED_BY, agency: 'Agency A' });
+    file.executeSql(`UPDATE settings SET preparedBy = ${literal}`);
+    const expectedRows = file.selectRows('SELECT hex(preparedBy) FROM settings');
+
+    const storage = await launchStorageWithProfiles('Client A');
+    await storage.saveRules(EDITED_RULE_SET);
+    await storage.resetRules();
+
+    expect(file.selectRows('SELECT hex(preparedBy) FROM settings')).toEqual(expectedRows);
+  });
+
+  it('in a profile skips its row, which is byte for byte the same after a later write', async () => {
     await launchStorageWithProfiles('Client A');
     file.executeSql(`UPDATE profiles SET funds = ${literal}`);
     const selectBytes = () =>
@@ -292,10 +330,20 @@ describe.each([
 });
 
 describe.each([
-  { reason: 'CORRUPT', expression: 'substr(rules, 1, 40)' },
-  { reason: 'INVALID_VALUE', expression: `json_set(rules, '$.ruleSet.tdsrCap', 7)` },
-  { reason: 'NEWER_VERSION', expression: `json_set(rules, '$.schemaVersion', 2)` },
-])('stored rules that are $reason', ({ reason, expression }) => {
+  { description: 'truncated', reason: 'CORRUPT', expression: 'substr(rules, 1, 40)' },
+  { description: 'binary data', reason: 'CORRUPT', expression: 'CAST(rules AS BLOB)' },
+  { description: 'invalid UTF-8', reason: 'CORRUPT', expression: "CAST(x'ff7b22' AS TEXT)" },
+  {
+    description: 'out of range',
+    reason: 'INVALID_VALUE',
+    expression: `json_set(rules, '$.ruleSet.tdsrCap', 7)`,
+  },
+  {
+    description: 'of a newer version',
+    reason: 'NEWER_VERSION',
+    expression: `json_set(rules, '$.schemaVersion', 2)`,
+  },
+])('stored rules that are $description', ({ reason, expression }) => {
   beforeEach(async () => {
     await (await launchStorage()).saveRules(EDITED_RULE_SET);
     file.executeSql(`UPDATE settings SET rules = ${expression}`);
@@ -309,12 +357,12 @@ describe.each([
   });
 
   it('are unchanged by other writes', async () => {
-    const expectedRows = file.selectRows('SELECT rules FROM settings');
+    const expectedRows = file.selectRows('SELECT hex(rules) FROM settings');
 
     const storage = await launchStorageWithProfiles('Client A');
     await storage.savePreparedBy({ ...EMPTY_PREPARED_BY, agency: 'Agency A' });
 
-    expect(file.selectRows('SELECT rules FROM settings')).toEqual(expectedRows);
+    expect(file.selectRows('SELECT hex(rules) FROM settings')).toEqual(expectedRows);
   });
 
   it('are not overwritten by an edit', async () => {

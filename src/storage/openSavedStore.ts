@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Profile } from '../domain';
 import type { Persistence } from '../services/Services';
 import { createObservable, type Subscribe } from './createObservable';
-import { decodeRecord, encodeRecord, parseJson } from './formats/decoding';
+import { CORRUPT_RECORD, decodeRecord, encodeRecord, parseJson } from './formats/decoding';
 import { editedRulesSchema } from './formats/editedRules';
 import { preparedBySchema } from './formats/preparedBy';
 import { decodeProfileRow, encodeProfileRow } from './formats/profileRow';
@@ -31,7 +31,7 @@ function readSetting<Value>(store: Store, valueId: string, schema: z.ZodType<Val
   return text === null ? null : decodeRecord(parseJson(text), schema);
 }
 
-function readState(store: Store): SavedState {
+function readState(store: Store, wereRulesDropped: boolean): SavedState {
   const profiles: Profile[] = [];
   const skippedProfiles: SkippedProfile[] = [];
   for (const id of store.getRowIds(PROFILES_TABLE)) {
@@ -45,7 +45,7 @@ function readState(store: Store): SavedState {
     }
   }
 
-  const rules = readSetting(store, 'rules', editedRulesSchema);
+  const rules = wereRulesDropped ? CORRUPT_RECORD : readSetting(store, 'rules', editedRulesSchema);
   const preparedBy = readSetting(store, 'preparedBy', preparedBySchema);
   return {
     ...indexProfiles(profiles),
@@ -56,22 +56,13 @@ function readState(store: Store): SavedState {
   };
 }
 
-function setSetting(store: Store, valueId: string, setting: object | null | undefined) {
-  if (setting === null) store.delValue(valueId);
-  else if (setting) store.setValue(valueId, encodeRecord(setting));
-}
-
-function setChange(
-  store: Store,
-  { upsertedProfiles, deletedProfileId, editedRules, preparedBy }: SavedChange,
-) {
+function setChange(store: Store, { upsertedProfiles, editedRules, preparedBy }: SavedChange) {
   store.transaction(() => {
     upsertedProfiles?.forEach((profile) =>
       store.setRow(PROFILES_TABLE, profile.id, encodeProfileRow(profile)),
     );
-    if (deletedProfileId) store.delRow(PROFILES_TABLE, deletedProfileId);
-    setSetting(store, 'rules', editedRules);
-    setSetting(store, 'preparedBy', preparedBy);
+    if (editedRules) store.setValue('rules', encodeRecord(editedRules));
+    if (preparedBy) store.setValue('preparedBy', encodeRecord(preparedBy));
   });
 }
 
@@ -80,28 +71,36 @@ function listChangedRowIds({ upsertedProfiles = [], deletedProfileId }: SavedCha
   return deletedProfileId ? [...upsertedIds, deletedProfileId] : upsertedIds;
 }
 
+function listChangedValueIds({ editedRules, preparedBy }: SavedChange): string[] {
+  return [
+    ...(editedRules === undefined ? [] : ['rules']),
+    ...(preparedBy === undefined ? [] : ['preparedBy']),
+  ];
+}
+
 /**
  * No store has a TinyBase schema or saves automatically: a schema replaces invalid cells, and an automatic save
  * after a failed load deletes every row.
  */
 export async function openSavedStore(persistence: Persistence): Promise<SavedStore> {
   const loadedStore = createStore();
+  // TinyBase drops a value that it cannot hold, such as a BLOB, and reports it only to this listener.
+  let wereRulesDropped = false;
+  loadedStore.addInvalidValueListener('rules', () => (wereRulesDropped = true));
   await persistence.createPersister(loadedStore, LAYOUT).load();
-  const state = createObservable(readState(loadedStore));
-  // As stored, so that an unreadable setting is written back unchanged.
-  let storedSettings = loadedStore.getValues();
+  const state = createObservable(readState(loadedStore, wereRulesDropped));
 
-  // A save rewrites every row of its store, so each write has a store of only the rows that it changes. No
-  // statement touches another profile or a skipped row, and a failure leaves nothing in memory to undo.
+  // A save rewrites every row of its store, so each write has a store of only the rows and settings that it
+  // changes. No statement touches another profile or an unreadable record, and a failure leaves nothing to undo.
   async function writeChange(change: SavedChange) {
-    const store = createStore().setValues(storedSettings);
+    const store = createStore();
+    const layout = { ...LAYOUT, rowIds: listChangedRowIds(change), valueIds: listChangedValueIds(change) };
     try {
       setChange(store, change);
-      await persistence.createPersister(store, { ...LAYOUT, rowIds: listChangedRowIds(change) }).save();
+      await persistence.createPersister(store, layout).save();
     } catch (error) {
       throw new StorageError(getStorageFailure(error), { cause: error });
     }
-    storedSettings = store.getValues();
     state.setValue(applyChange(state.getValue(), change));
   }
 

@@ -8,6 +8,8 @@ export type UnreadableReason = 'CORRUPT' | 'INVALID_VALUE' | 'NEWER_VERSION';
 
 export type Decoded<Value> = { isValid: true; value: Value } | { isValid: false; reason: UnreadableReason };
 
+export const CORRUPT_RECORD: Decoded<never> = { isValid: false, reason: 'CORRUPT' };
+
 /** Returns undefined for anything but a string of valid JSON. */
 export function parseJson(text: unknown): unknown {
   try {
@@ -27,11 +29,11 @@ export function isNewerVersion(schemaVersion: unknown): boolean {
 
 /** Checks `record.schemaVersion`, then validates the other fields against `schema`. */
 export function decodeRecord<Value>(record: unknown, schema: z.ZodType<Value>): Decoded<Value> {
-  if (!isRecord(record)) return { isValid: false, reason: 'CORRUPT' };
+  if (!isRecord(record)) return CORRUPT_RECORD;
   const { schemaVersion, ...fields } = record;
   if (isNewerVersion(schemaVersion)) return { isValid: false, reason: 'NEWER_VERSION' };
   if (schemaVersion !== SCHEMA_VERSION || Object.values(fields).includes(undefined)) {
-    return { isValid: false, reason: 'CORRUPT' };
+    return CORRUPT_RECORD;
   }
   const result = schema.safeParse(fields);
   return result.success ? { isValid: true, value: result.data } : { isValid: false, reason: 'INVALID_VALUE' };
