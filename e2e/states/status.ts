@@ -56,6 +56,14 @@ export const STATUS_STATES: ScreenState[] = [
     steps: openStatusSheet,
   },
   {
+    name: 'status-extended-family',
+    seed: seedOpenProfile({
+      buyers: [{ monthlyIncome: 20_000 }, { monthlyIncome: 0 }, { monthlyIncome: 0 }],
+      property: { type: 'HDB', saleType: 'NEW', price: 600_000 },
+    }),
+    steps: openStatusSheet,
+  },
+  {
     name: 'status-not-eligible',
     seed: seedOpenProfile({ buyers: [{ age: 30 }], property: { type: 'HDB' }, loan: { source: 'HDB' } }),
     steps: openStatusSheet,

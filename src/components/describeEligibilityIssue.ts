@@ -42,6 +42,11 @@ export function describeEligibilityIssue(issue: EligibilityIssue): EligibilityTe
         reason: `Household income of ${formatMoney(issue.income)} a month is above the ${formatMoney(issue.ceiling)} ceiling.`,
         decidingInput: 'Monthly income and Variable income',
       };
+    case 'BUYER_INCOME_ABOVE_GROUP_CEILING':
+      return {
+        reason: `HDB splits an extended family into two groups, each with a ${formatMoney(issue.ceiling)} ceiling. One buyer alone earns ${formatMoney(issue.income)} a month.`,
+        decidingInput: 'Monthly income and Variable income',
+      };
   }
 }
 

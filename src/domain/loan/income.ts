@@ -1,4 +1,4 @@
-import type { PlanInput } from '../profile/planInput';
+import type { Buyer, PlanInput } from '../profile/planInput';
 import type { RuleSet } from '../rules/ruleSet';
 
 /** Monthly household figures, as the chosen lender assesses them. */
@@ -18,6 +18,10 @@ export interface HouseholdIncome {
   age: number;
 }
 
+export function calculateGrossIncome(buyer: Buyer): number {
+  return buyer.monthlyIncome + buyer.monthlyVariableIncome;
+}
+
 export function assessIncome({ buyers, loan, funds }: PlanInput, ruleSet: RuleSet): HouseholdIncome {
   const isBankLoan = loan.source === 'BANK';
   let fixedIncome = 0;
@@ -33,7 +37,7 @@ export function assessIncome({ buyers, loan, funds }: PlanInput, ruleSet: RuleSe
       : buyer.monthlyVariableIncome;
     fixedIncome += buyer.monthlyIncome;
     assessedVariableIncome += variableIncome;
-    grossIncome += buyer.monthlyIncome + buyer.monthlyVariableIncome;
+    grossIncome += calculateGrossIncome(buyer);
     housingDebt += buyer.monthlyHousingDebt;
     otherDebt += buyer.monthlyDebt;
     ageSum += buyer.age;

@@ -9,9 +9,10 @@ function listIssueKinds(overrides, ruleOverrides) {
   return buildPlan(overrides, ruleOverrides).assessment.eligibilityIssues.map(({ kind }) => kind);
 }
 
+/** Each buyer after the first earns 5,000. */
 function buildBuyers(buyerCount, householdIncome) {
   return Array.from({ length: buyerCount }, (_, index) => ({
-    monthlyIncome: index === 0 ? householdIncome : 0,
+    monthlyIncome: index === 0 ? householdIncome - 5_000 * (buyerCount - 1) : 5_000,
   }));
 }
 
@@ -69,6 +70,27 @@ describe('eligibility', () => {
       expect(listIssueKinds({ buyers: buildBuyers(buyerCount, ceiling + 1), property })).toEqual([
         'INCOME_ABOVE_CEILING',
       ]);
+    });
+  });
+
+  describe('of an extended family', () => {
+    function listExtendedFamilyIssues(highestEarner) {
+      const buyers = [{ monthlyIncome: 0 }, highestEarner, { monthlyIncome: 2_000 }];
+      return buildPlan({ buyers, property: NEW_FLAT }).assessment.eligibilityIssues;
+    }
+
+    it('accepts one buyer whose income equals the family ceiling', () => {
+      expect(listExtendedFamilyIssues({ monthlyIncome: 16_000 })).toEqual([]);
+    });
+
+    it('refuses one buyer whose salary and variable income exceed the family ceiling', () => {
+      expect(listExtendedFamilyIssues({ monthlyIncome: 16_000, monthlyVariableIncome: 1 })).toEqual([
+        { kind: 'BUYER_INCOME_ABOVE_GROUP_CEILING', income: 16_001, ceiling: 16_000 },
+      ]);
+    });
+
+    it('accepts any income of one buyer on a resale flat with a bank loan', () => {
+      expect(listIssueKinds({ buyers: buildBuyers(3, 90_000), property: RESALE_FLAT })).toEqual([]);
     });
   });
 

@@ -90,6 +90,11 @@ export const ELIGIBILITY_GROUP: RuleGroup = {
   sources: [
     { topic: 'Flats', citation: 'HDB (hdb.gov.sg), on its housing loan', evidence: 'OFFICIAL' },
     {
+      topic: 'Extended families',
+      citation: 'HDB counts two groups. Industry guides limit each group to the family ceiling.',
+      evidence: 'SECONDARY',
+    },
+    {
       topic: 'EC ceiling',
       citation: 'Industry guides. Sites tendered from 24 Aug 2026 will have a ceiling of S$18,000.',
       evidence: 'SECONDARY',

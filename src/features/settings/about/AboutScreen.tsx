@@ -41,6 +41,7 @@ const NOT_MODELLED = [
   'How much CPF lets you withdraw at 55',
   'Treaty stamp duty relief for a spouse',
   'HDB’s rules on owning other property, and when a resale EC opens to foreigners',
+  'Whether three or more buyers are an extended family, and how HDB groups their incomes',
   'Which grants you qualify for',
   'Yearly property tax',
   'Joint buyers with separate housing loans, which a bank may add together',
