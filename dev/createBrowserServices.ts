@@ -35,6 +35,7 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
     backButton: { addListener: () => doNothing },
+    screenReader: { moveFocus: doNothing },
     clock: { getCurrentDate: () => new Date() },
     idGenerator: { createUuid: () => crypto.randomUUID() },
     splashScreen: { hide: doNothing },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { HostInstance } from 'react-native';
 import type { MailDraft, MailResult, Printer, Services, SharedFileType } from '../src/services/Services';
 import { buildStoredContent, type StoredData } from './buildStoredContent';
 import { createFakeFiles } from './createFakeFiles';
@@ -89,6 +90,11 @@ function createFakeBackButton() {
   };
 }
 
+function createFakeScreenReader() {
+  const focusedViews: HostInstance[] = [];
+  return { focusedViews, moveFocus: (view: HostInstance) => void focusedViews.push(view) };
+}
+
 function createFakeSplashScreen() {
   const splashScreen = {
     isVisible: true,
@@ -115,6 +121,7 @@ export function createFakeServices(storedData: StoredData = {}) {
     files,
     haptics: createFakeHaptics(),
     backButton: createFakeBackButton(),
+    screenReader: createFakeScreenReader(),
     clock,
     idGenerator: { createUuid: (): string => randomUUID() },
     splashScreen: createFakeSplashScreen(),

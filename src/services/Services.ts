@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Store } from 'tinybase';
 
 export interface Haptics {
@@ -9,6 +10,11 @@ export interface Haptics {
 export interface BackButton {
   /** The newest listener runs first and consumes the press. Returns the function that removes it. */
   addListener(listener: () => void): () => void;
+}
+
+export interface ScreenReader {
+  /** Moves the focus of VoiceOver or TalkBack to `view`, which must be `accessible` and on screen. */
+  moveFocus(view: HostInstance): void;
 }
 
 /** The database tables of one TinyBase store. The store's table id equals `tableName`. */
@@ -109,6 +115,7 @@ export interface Services {
   files: Files;
   haptics: Haptics;
   backButton: BackButton;
+  screenReader: ScreenReader;
   clock: Clock;
   idGenerator: IdGenerator;
   splashScreen: SplashScreen;

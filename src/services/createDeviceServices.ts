@@ -8,6 +8,7 @@ import { deviceFiles } from './deviceFiles';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceMail } from './deviceMail';
 import { devicePrinter } from './devicePrinter';
+import { deviceScreenReader } from './deviceScreenReader';
 import { deviceSharing } from './deviceSharing';
 import type { Services } from './Services';
 
@@ -25,6 +26,7 @@ export function createDeviceServices(): Services {
     files: deviceFiles,
     haptics: deviceHaptics,
     backButton: deviceBackButton,
+    screenReader: deviceScreenReader,
     clock: { getCurrentDate: () => new Date() },
     idGenerator: { createUuid: randomUUID },
     splashScreen: { hide },

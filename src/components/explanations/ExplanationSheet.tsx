@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Divider } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Money } from '../../ui/Money';
+import { OverlayHeading } from '../../ui/overlay/OverlayHeading';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { Text } from '../../ui/Text';
 import type { TextSize } from '../../ui/tokens';
@@ -76,7 +77,17 @@ export function ExplanationBody({ explanation: { summary, rows, notes } }: { exp
 
 export function ExplanationSheet({ explanation }: { explanation: Explanation }) {
   return (
-    <Sheet accessibilityLabel={explanation.title} header={<ExplanationHeading explanation={explanation} />}>
+    <Sheet
+      accessibilityLabel={explanation.title}
+      header={
+        <>
+          <OverlayHeading size="label" weight="regular" color="secondary">
+            {explanation.title}
+          </OverlayHeading>
+          <Figure value={explanation.value} size="display" />
+        </>
+      }
+    >
       <ExplanationBody explanation={explanation} />
     </Sheet>
   );

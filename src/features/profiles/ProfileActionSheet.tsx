@@ -3,6 +3,7 @@ import { describeProperty } from '../../components/labels';
 import type { Profile } from '../../domain';
 import { formatMoney } from '../../format/number';
 import { Icon } from '../../ui/Icon';
+import { OverlayHeading } from '../../ui/overlay/OverlayHeading';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -20,9 +21,7 @@ export function ProfileActionSheet({ profile, onChoose }: ProfileActionSheetProp
       closeLabel="Cancel"
       header={
         <>
-          <Text role="heading" size="title" weight="bold" numberOfLines={3}>
-            {profile.name}
-          </Text>
+          <OverlayHeading numberOfLines={3}>{profile.name}</OverlayHeading>
           <Text size="label" color="secondary">
             {`${describeProperty(profile)} · ${formatMoney(profile.property.price)}`}
           </Text>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../Text';
 import { SCREEN_MARGIN } from '../tokens';
 import { useOverlayLayer } from './OverlayContext';
+import { OverlayHeading } from './OverlayHeading';
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
@@ -44,9 +45,7 @@ export function Dialog({ title, message, children, actions, topAction }: DialogP
             className="grow-0"
             contentContainerClassName="gap-2"
           >
-            <Text role="heading" size="title" weight="bold">
-              {title}
-            </Text>
+            <OverlayHeading>{title}</OverlayHeading>
             {message !== undefined && <Text color="secondary">{message}</Text>}
             {children}
           </ScrollView>

@@ -17,6 +17,8 @@ export function useOpenOverlay(): OpenOverlay {
 interface OverlayLayer {
   progress: SharedValue<number>;
   dismiss: () => void;
+  /** Open, with no overlay open above it. */
+  isTopmost: boolean;
   /** A later overlay is open above this one. */
   isCovered: boolean;
 }

@@ -40,7 +40,7 @@ function OverlayLayer({
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={dismiss} className="flex-1 bg-scrim" />
       </Animated.View>
-      <OverlayLayerContext value={{ progress, dismiss, isCovered: isOpen && !isTopmost }}>
+      <OverlayLayerContext value={{ progress, dismiss, isTopmost, isCovered: isOpen && !isTopmost }}>
         {content}
       </OverlayLayerContext>
       <DoubleTapGuard />

@@ -5,9 +5,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '../Button';
-import { Text } from '../Text';
 import { SCREEN_MARGIN } from '../tokens';
 import { useOverlayLayer } from './OverlayContext';
+import { OverlayHeading } from './OverlayHeading';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({ panel: { position: 'absolute', left: 0, right
 
 interface SheetProps {
   accessibilityLabel: string;
-  /** Pinned above the scrolling content. Dragging it down dismisses the sheet. */
+  /** Holds one `OverlayHeading`, and is pinned above the scrolling content. Dragging it down dismisses the sheet. */
   header: ReactNode;
   children: ReactNode;
   closeLabel?: string;
@@ -25,11 +25,7 @@ interface SheetProps {
 
 /** The `header` of a sheet that has only a title. */
 export function SheetTitle({ title }: { title: string }) {
-  return (
-    <Text role="heading" size="title" weight="bold">
-      {title}
-    </Text>
-  );
+  return <OverlayHeading>{title}</OverlayHeading>;
 }
 
 /** A bottom sheet, as tall as its content. Pass it to `openOverlay`. */

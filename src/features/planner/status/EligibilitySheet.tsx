@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { describeEligibilityIssue } from '../../../components/describeEligibilityIssue';
 import { StatusChip } from '../../../components/StatusChip';
 import type { EligibilityIssue } from '../../../domain';
+import { OverlayHeading } from '../../../ui/overlay/OverlayHeading';
 import { Sheet } from '../../../ui/overlay/Sheet';
 import { Text } from '../../../ui/Text';
 
@@ -12,9 +13,7 @@ export function EligibilitySheet({ issues }: { issues: EligibilityIssue[] }) {
       header={
         <View className="items-start gap-2">
           <StatusChip status="NOT_ELIGIBLE" />
-          <Text role="heading" size="title" weight="bold">
-            The rules don’t allow this purchase
-          </Text>
+          <OverlayHeading>The rules don’t allow this purchase</OverlayHeading>
         </View>
       }
     >

@@ -3,6 +3,7 @@ import { StatusChip } from '../../../components/StatusChip';
 import type { Outcome, Plan } from '../../../domain';
 import { formatMoney } from '../../../format/number';
 import { Money } from '../../../ui/Money';
+import { OverlayHeading } from '../../../ui/overlay/OverlayHeading';
 import { Text } from '../../../ui/Text';
 
 /** The header is pinned, so its text grows less than the rest. */
@@ -16,9 +17,14 @@ function describeCurrentPrice({ price, totalShortfall }: Plan): string {
 export function MaxPriceHeader({ current: { plan, maxPrice } }: { current: Outcome }) {
   return (
     <>
-      <Text role="heading" size="label" color="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <OverlayHeading
+        size="label"
+        weight="regular"
+        color="secondary"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         Highest price you can afford
-      </Text>
+      </OverlayHeading>
       {maxPrice === null ? (
         <Text size="display" weight="bold" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           None yet
