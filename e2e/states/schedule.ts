@@ -63,6 +63,7 @@ export const SCHEDULE_STATES: ScreenState[] = [
   defineState('Funds', 'sale', rightSizer.overrides),
   defineState('Funds', 'short', newFlat.overrides),
   defineState('Funds', 'top-up', newEc.overrides),
+  defineState('Payments', 'top-up-above-cash', { funds: { cash: 50_000, cpfTopUp: 80_000 } }),
   defineState('Funds', 'set-aside', secondProperty.overrides, (page) =>
     scrollIntoView(page.getByText(/^The first S\$/)),
   ),
