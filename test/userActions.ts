@@ -3,7 +3,6 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { NumericRange } from '../src/domain';
 import { getStops } from '../src/ui/slider/scale';
-import { SETTLE_DELAY_MS } from '../src/ui/slider/SliderGesture';
 import { advanceTime } from './renderApp';
 
 type Name = string | RegExp;
@@ -66,7 +65,6 @@ export async function releaseSlider(label: string) {
 }
 
 export async function dragSlider(label: string, range: NumericRange, ...values: number[]) {
-  await advanceTime(SETTLE_DELAY_MS);
   moveSlider(label, range, ...values);
   await releaseSlider(label);
 }

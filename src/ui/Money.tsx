@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { CURRENCY_SIGN, formatNumber } from '../format/number';
 import { Text, type TextProps } from './Text';
 import { TEXT_SIZES, type ColorToken, type TextSize } from './tokens';
@@ -15,12 +16,12 @@ export function estimateMoneyWidthEm(amount: number): number {
 }
 
 interface MoneyProps extends Omit<TextProps, 'children' | 'size'> {
-  /** At least 0. */
-  amount: number;
+  /** At least 0, or an element that renders the formatted digits. */
+  amount: number | ReactElement;
   size?: TextSize;
   signColor?: ColorToken;
-  /** Shrinks the digits to fit a column and keeps the line height of `size`. At most 1. */
-  fitScale?: number;
+  /** Replaces the font size of `size` and keeps its line height. */
+  fontSize?: number;
 }
 
 /** Large digits beside a small currency sign. */
@@ -29,19 +30,12 @@ export function Money({
   size = 'body',
   weight = 'semibold',
   signColor = 'secondary',
-  fitScale = 1,
+  fontSize = TEXT_SIZES[size].fontSize,
+  style,
   ...props
 }: MoneyProps) {
-  const fontSize = TEXT_SIZES[size].fontSize * fitScale;
   return (
-    <Text
-      size={size}
-      weight={weight}
-      isTabular
-      numberOfLines={1}
-      {...props}
-      style={fitScale < 1 && { fontSize }}
-    >
+    <Text size={size} weight={weight} isTabular numberOfLines={1} {...props} style={[{ fontSize }, style]}>
       <Text
         size={size}
         weight="medium"
@@ -51,7 +45,7 @@ export function Money({
       >
         {CURRENCY_SIGN}
       </Text>
-      {formatNumber(amount)}
+      {typeof amount === 'number' ? formatNumber(amount) : amount}
     </Text>
   );
 }

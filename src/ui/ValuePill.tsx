@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { TONES } from './tones';
@@ -13,6 +13,8 @@ interface ValuePillProps {
   /** Marks a value that differs from its built-in one. */
   isEdited?: boolean;
   ref?: Ref<View>;
+  /** Drawn instead of `text`. */
+  children?: ReactNode;
 }
 
 /** An editable value. A screen reader hears "`label`, `text`". */
@@ -24,6 +26,7 @@ export function ValuePill({
   isActive = false,
   isEdited = false,
   ref,
+  children,
 }: ValuePillProps) {
   const { className, color } = TONES[isEdited ? 'warning' : 'accent'];
   return (
@@ -45,7 +48,7 @@ export function ValuePill({
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
         >
-          {text}
+          {children ?? text}
         </Text>
       </View>
     </Touchable>

@@ -11,15 +11,14 @@ import {
 } from '../../../test/userActions';
 import { INPUT_RANGES } from '../../domain';
 import { getStops } from '../../ui/slider/scale';
-import { Slider } from '../../ui/slider/Slider';
-import { SETTLE_DELAY_MS } from '../../ui/slider/SliderGesture';
+import { SliderField } from '../../ui/slider/SliderField';
 import { NumberRow } from './inputs/NumberRow';
 import { SummaryCard } from './summary/SummaryCard';
 
 const MANUAL_LOAN = { loan: { amount: 600_000, isAmountManual: true } };
 
 function getMarker(label) {
-  return screen.UNSAFE_getAllByType(Slider).find(({ props }) => props.label === label).props.marker;
+  return screen.UNSAFE_getAllByType(SliderField).find(({ props }) => props.label === label).props.marker;
 }
 
 function countCapToasts({ haptics }) {
@@ -90,6 +89,36 @@ describe('a slider', () => {
     expect(getPill('Housing instalments')).toHaveTextContent('S$2,000');
   });
 
+  it('stores a change from a hardware key, which has no release event', async () => {
+    const { persistence } = await renderApp();
+
+    fireEvent(getNativeSlider('Age'), 'valueChange', getStops(INPUT_RANGES.age).indexOf(36));
+    await advanceTime();
+
+    expect(persistence.contents.get('draft')[0].draft.current.content).toContain('"age":36');
+  });
+
+  it('keeps both edits when two fingers drag two sliders', async () => {
+    await renderApp();
+    moveSlider('Age', INPUT_RANGES.age, 40);
+    moveSlider('Properties owned', INPUT_RANGES.propertiesOwned, 1);
+
+    fireEvent(getNativeSlider('Age'), 'valueChange', getStops(INPUT_RANGES.age).indexOf(41));
+    await releaseSlider('Properties owned');
+    await releaseSlider('Age');
+
+    expect(getPill('Age')).toHaveTextContent('41');
+    expect(getPill('Properties owned')).toHaveTextContent('1');
+  });
+
+  it('gives a screen reader the new value on release', async () => {
+    await renderApp();
+
+    await dragSlider('Age', INPUT_RANGES.age, 40);
+
+    expect(screen.getByRole('adjustable', { name: 'Age' })).toHaveAccessibilityValue({ text: '40' });
+  });
+
   it('re-renders only the summary and the rows whose values change', async () => {
     await renderAppWithInput({ funds: { cash: 200_000 } });
     for (const title of ['Property', 'Loan', 'Funds', 'Costs']) await pressButton(title);
@@ -130,6 +159,16 @@ describe('the loan amount', () => {
     await dragSlider('Price', INPUT_RANGES.price, 1_200_000);
 
     expect(getPill('Loan amount')).toHaveTextContent('S$900,000');
+  });
+
+  it('moves its native thumb after a price drag', async () => {
+    await renderLoanAndPrice();
+
+    await dragSlider('Price', INPUT_RANGES.price, 1_200_000);
+
+    expect(getNativeSlider('Loan amount').props.value).toBe(
+      getStops(INPUT_RANGES.loanAmount).indexOf(900_000),
+    );
   });
 
   it('stays where it was set as the price changes', async () => {
@@ -174,7 +213,6 @@ describe('the loan amount', () => {
     const heldValue = getNativeSlider('Loan amount').props.value;
 
     await releaseSlider('Loan amount');
-    await advanceTime(SETTLE_DELAY_MS);
 
     expect(getNativeSlider('Loan amount').props.value).toBe(
       getStops(INPUT_RANGES.loanAmount).indexOf(750_000),

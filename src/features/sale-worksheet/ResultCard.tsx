@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import type { SaleProceeds } from '../../domain';
 import { formatMoney } from '../../format/number';
+import { fitFontSize } from '../../ui/fitFontSize';
 import { estimateMoneyWidthEm, Money } from '../../ui/Money';
 import { Text } from '../../ui/Text';
-import { MAX_COMPACT_FONT_SCALE, TEXT_SIZES } from '../../ui/tokens';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/tokens';
 import { useCardContentWidth } from '../../ui/useCardContentWidth';
 
 const COLUMN_GAP = 12;
@@ -25,7 +26,7 @@ function ResultFigure({ label, amount, isDeficit }: { label: string; amount: num
         weight="bold"
         color={isDeficit ? 'summary-danger' : 'summary-primary'}
         signColor={isDeficit ? 'summary-danger' : 'summary-secondary'}
-        fitScale={Math.min(1, columnWidth / (estimateMoneyWidthEm(amount) * TEXT_SIZES.display.fontSize))}
+        fontSize={fitFontSize('display', estimateMoneyWidthEm(amount), columnWidth)}
         maxFontSizeMultiplier={1}
       />
     </View>

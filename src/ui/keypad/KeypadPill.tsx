@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 import { formatEntry, formatQuantity } from '../../format/quantity';
 import type { NumberInputProps } from '../numberInput';
@@ -10,11 +10,13 @@ interface KeypadPillProps extends NumberInputProps {
   isEdited?: boolean;
   /** If set, it receives a final entry outside `range`, which is then neither clamped nor committed. */
   onOutOfRange?: (value: number) => void;
+  /** Drawn instead of the formatted `value` while nothing is typed. */
+  children?: ReactNode;
 }
 
 /** A value that opens the keypad. The first digit replaces the value, which is clamped only when the keypad closes. */
 export function KeypadPill(props: KeypadPillProps) {
-  const { label, value, unit, range, valueText, isEdited } = props;
+  const { label, value, unit, range, valueText, isEdited, children } = props;
   const { openKeypad, closeKeypad } = useKeypad();
   const setAnchor = use(SetKeypadAnchorContext);
   const pillRef = useRef<View>(null);
@@ -73,6 +75,8 @@ export function KeypadPill(props: KeypadPillProps) {
       isActive={isEditing}
       isEdited={isEdited}
       onPress={startEditing}
-    />
+    >
+      {entry === null ? children : undefined}
+    </ValuePill>
   );
 }

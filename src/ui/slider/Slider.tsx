@@ -8,11 +8,6 @@ import { SliderTrack } from './SliderTrack';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export interface SliderProps extends NumberInputProps {
-  /** A value to mark on the track. */
-  marker?: number | null;
-}
-
 /** `SliderGesture` takes the touch and `SliderTrack` draws. This view is what a screen reader adjusts. */
 export function Slider({
   label,
@@ -20,12 +15,11 @@ export function Slider({
   unit,
   range,
   valueText,
-  marker = null,
   onEditStart,
   onChange,
   onCommit,
   onCancel,
-}: SliderProps) {
+}: NumberInputProps) {
   const { closeKeypad } = useKeypad();
   const stops = getStops(range);
   const lastIndex = stops.length - 1;
@@ -54,10 +48,7 @@ export function Slider({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepValue}
     >
-      <SliderTrack
-        fraction={position / lastIndex}
-        markerFraction={marker === null ? null : findStopPosition(stops, marker) / lastIndex}
-      />
+      <SliderTrack stops={stops} />
       <SliderGesture
         stops={stops}
         index={index}

@@ -1,33 +1,47 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { Ref } from 'react';
+import { memo, use, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { formatQuantity } from '../../format/quantity';
 import { IconButton } from '../IconButton';
 import { KeypadPill } from '../keypad/KeypadPill';
+import type { NumberInputProps } from '../numberInput';
 import { Text } from '../Text';
 import { MAX_COMPACT_FONT_SCALE, TEXT_SIZES } from '../tokens';
-import { Slider, type SliderProps } from './Slider';
+import { useSettledValue } from './activeDrag';
+import { LiveValueContext } from './LiveValueContext';
+import { Slider } from './Slider';
 
 const TOUCH_TARGET_HEIGHT = 44;
 /** The hint reaches into the padding of the touch targets above and below it. */
 const HINT_OVERLAP = 10;
 const BOTTOM_PADDING = 4;
 
-interface SliderFieldProps extends SliderProps {
+interface SliderFieldProps extends NumberInputProps {
   /** At most about 46 characters, which is one line at 360 pt. */
   hint?: string;
+  /** A value to mark on the track. */
+  marker?: number | null;
   /** The way back to a value that was estimated or followed another. */
   reset?: { label: string; onPress: () => void };
   ref?: Ref<View>;
 }
 
-/** A labelled number with its keypad pill and slider. Its height is fixed, so a new value lays out no other row. */
-export function SliderField({ hint, reset, marker, ref, ...inputProps }: SliderFieldProps) {
+interface FieldLayoutProps extends Omit<SliderFieldProps, 'hint' | 'marker'> {
+  hasHint: boolean;
+}
+
+function LiveString({ name }: { name: 'text' | 'hint' }) {
+  return use(LiveValueContext)[name];
+}
+
+// The height is fixed, so a new value lays out no other row. The compiler cannot memoise spread props, hence `memo`.
+const FieldLayout = memo(function FieldLayout({ hasHint, reset, ref, ...inputProps }: FieldLayoutProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const labelHeight = Math.max(TOUCH_TARGET_HEIGHT, Math.ceil(2 * TEXT_SIZES.body.lineHeight * fontScale));
   const hintLineCount = fontScale > 1 ? 2 : 1;
   const hintHeight = Math.ceil(hintLineCount * TEXT_SIZES.caption.lineHeight * fontScale);
   const height =
-    labelHeight + (hint === undefined ? 0 : hintHeight - HINT_OVERLAP) + TOUCH_TARGET_HEIGHT + BOTTOM_PADDING;
+    labelHeight + (hasHint ? hintHeight - HINT_OVERLAP : 0) + TOUCH_TARGET_HEIGHT + BOTTOM_PADDING;
   return (
     <View ref={ref} collapsable={false} style={{ height }}>
       <View className="flex-row items-center" style={{ height: labelHeight }}>
@@ -37,9 +51,11 @@ export function SliderField({ hint, reset, marker, ref, ...inputProps }: SliderF
         {reset && (
           <IconButton glyph={RotateCcw} size={18} accessibilityLabel={reset.label} onPress={reset.onPress} />
         )}
-        <KeypadPill {...inputProps} />
+        <KeypadPill {...inputProps}>
+          <LiveString name="text" />
+        </KeypadPill>
       </View>
-      {hint !== undefined && (
+      {hasHint && (
         <Text
           size="caption"
           color="secondary"
@@ -48,10 +64,21 @@ export function SliderField({ hint, reset, marker, ref, ...inputProps }: SliderF
           className="pointer-events-none -mb-1.5 -mt-1"
           style={{ height: hintHeight }}
         >
-          {hint}
+          <LiveString name="hint" />
         </Text>
       )}
-      <Slider {...inputProps} marker={marker} />
+      <Slider {...inputProps} />
     </View>
+  );
+});
+
+/** A labelled number with its keypad pill and slider. */
+export function SliderField({ value, hint, marker = null, ...props }: SliderFieldProps) {
+  const settledValue = useSettledValue(value);
+  const text = props.valueText ?? formatQuantity(value, props.unit);
+  return (
+    <LiveValueContext value={{ value, text, hint, marker }}>
+      <FieldLayout {...props} value={settledValue} hasHint={hint !== undefined} />
+    </LiveValueContext>
   );
 }

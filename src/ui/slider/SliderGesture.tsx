@@ -3,8 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import type { NumberInputProps } from '../numberInput';
-
-export const SETTLE_DELAY_MS = 60;
+import { registerDrag, unregisterDrag } from './activeDrag';
 
 const styles = StyleSheet.create({ nativeSlider: { height: 44 } });
 
@@ -13,7 +12,7 @@ interface SliderGestureProps extends Pick<
   'onEditStart' | 'onChange' | 'onCommit' | 'onCancel'
 > {
   stops: number[];
-  /** The stop nearest to the value. */
+  /** The stop nearest to the settled value. The invisible thumb matters only to the next touch. */
   index: number;
 }
 
@@ -29,30 +28,38 @@ export function SliderGesture({
   const { haptics } = useServices();
   const lastIndex = stops.length - 1;
   const drag = useRef<{ startIndex: number; value: number | null } | null>(null);
+  const isTouched = useRef(false);
   const [isDragging, setIsDragging] = useState(false);
-  const [nativePosition, setNativePosition] = useState(index);
+  // The native thumb moves only when its `value` changes. A position between two indexes guarantees a change
+  // after the release, even if a cap kept the value where it was.
+  const nativePosition = isDragging ? index + (index < lastIndex ? 0.01 : -0.01) : index;
 
-  // The invisible thumb matters only to the next touch, so it follows a value once that has settled.
-  useEffect(() => {
-    if (isDragging || nativePosition === index) return;
-    const timeout = setTimeout(() => setNativePosition(index), SETTLE_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [isDragging, nativePosition, index]);
+  useEffect(
+    () => () => {
+      if (drag.current) unregisterDrag();
+    },
+    [],
+  );
+
+  function finishDrag() {
+    if (!drag.current) return;
+    const finalValue = drag.current.value;
+    drag.current = null;
+    setIsDragging(false);
+    unregisterDrag();
+    if (finalValue === null) return onCancel?.();
+    haptics.playSelection();
+    onCommit(finalValue);
+  }
 
   function startDrag(reportedIndex: number) {
-    const startIndex = Math.round(reportedIndex);
-    drag.current = { startIndex, value: null };
+    registerDrag(finishDrag);
+    drag.current = { startIndex: Math.round(reportedIndex), value: null };
     setIsDragging(true);
-    // The native thumb moves only when its `value` changes. A position between two indexes guarantees a change
-    // after the release, even if a cap kept the value where it was.
-    setNativePosition(startIndex + (startIndex < lastIndex ? 0.01 : -0.01));
     onEditStart?.();
   }
 
-  function moveThumb(reportedIndex: number) {
-    // A hardware keyboard changes the value with no start event.
-    if (!drag.current) startDrag(nativePosition);
-    const stopIndex = Math.round(reportedIndex);
+  function previewStop(stopIndex: number) {
     const stop = stops[stopIndex];
     if (!drag.current || stop === undefined || stop === drag.current.value) return;
     // A touch that has not left its stop must not round a typed value.
@@ -61,14 +68,21 @@ export function SliderGesture({
     onChange?.(stop);
   }
 
-  function finishDrag() {
-    if (!drag.current) return;
-    const finalValue = drag.current.value;
-    drag.current = null;
-    setIsDragging(false);
-    if (finalValue === null) return onCancel?.();
-    haptics.playSelection();
-    onCommit(finalValue);
+  function holdThumb(reportedIndex: number) {
+    isTouched.current = true;
+    startDrag(reportedIndex);
+  }
+
+  function moveThumb(reportedIndex: number) {
+    // Either a second finger on another slider ended this drag, or a hardware key moved the thumb with no touch.
+    if (!drag.current) startDrag(index);
+    previewStop(Math.round(reportedIndex));
+    if (!isTouched.current) finishDrag();
+  }
+
+  function releaseThumb() {
+    isTouched.current = false;
+    finishDrag();
   }
 
   return (
@@ -82,9 +96,9 @@ export function SliderGesture({
         minimumTrackTintColor="transparent"
         maximumTrackTintColor="transparent"
         thumbTintColor="transparent"
-        onSlidingStart={startDrag}
+        onSlidingStart={holdThumb}
         onValueChange={moveThumb}
-        onSlidingComplete={finishDrag}
+        onSlidingComplete={releaseThumb}
       />
     </View>
   );

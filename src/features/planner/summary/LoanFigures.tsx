@@ -4,15 +4,12 @@ import { explainMaxLoan } from '../../../components/explanations/explainMaxLoan'
 import type { LoanLimitKind } from '../../../domain';
 import { formatNumber, formatPercent } from '../../../format/number';
 import { usePlanSelector, type PlanState } from '../../../storage';
+import { fitFontSize } from '../../../ui/fitFontSize';
 import { estimateMoneyWidthEm, Money } from '../../../ui/Money';
-import { TEXT_SIZES } from '../../../ui/tokens';
 import { useCardContentWidth } from '../../../ui/useCardContentWidth';
 import { COLUMN_GAP, LEFT_COLUMN_SHARE } from './columns';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
-import { LiveText, SummaryText } from './SummaryText';
-
-/** The mean advance width of a detail line's characters. */
-const DETAIL_CHARACTER_WIDTH_EM = 0.54;
+import { LiveString, SummaryText } from './SummaryText';
 
 const LIMIT_LABELS: Record<LoanLimitKind, string> = {
   LTV: 'LTV limit',
@@ -25,6 +22,8 @@ interface LoanFigureDefinition {
   selectLabel: (state: PlanState) => string;
   selectAmount: (state: PlanState) => number;
   selectDetail: (state: PlanState) => string;
+  /** The mean advance width of the detail's characters. */
+  detailCharacterWidthEm: number;
   explain: Explain;
   columnShare: number;
 }
@@ -37,6 +36,7 @@ const MAX_LOAN: LoanFigureDefinition = {
     plan.loanAmount === 0
       ? 'No loan'
       : `Using ${formatNumber(plan.loanAmount)} · LTV ${formatPercent(plan.ltvPct, 0)}`,
+  detailCharacterWidthEm: 0.54,
   explain: explainMaxLoan,
   columnShare: LEFT_COLUMN_SHARE,
 };
@@ -45,6 +45,7 @@ const INSTALMENT: LoanFigureDefinition = {
   selectLabel: () => 'Monthly instalment',
   selectAmount: ({ plan }) => Math.round(plan.monthlyInstalment),
   selectDetail: ({ plan }) => `Total interest ${formatNumber(plan.totalInterest)}`,
+  detailCharacterWidthEm: 0.49,
   explain: explainInstalment,
   columnShare: 1 - LEFT_COLUMN_SHARE,
 };
@@ -55,30 +56,29 @@ interface FigurePartProps {
 }
 
 function Amount({ figure, columnWidth }: FigurePartProps) {
-  const amount = usePlanSelector(figure.selectAmount);
-  const fitScale = Math.min(1, columnWidth / (estimateMoneyWidthEm(amount) * TEXT_SIZES.display.fontSize));
+  const fontSize = usePlanSelector((state) =>
+    fitFontSize('display', estimateMoneyWidthEm(figure.selectAmount(state)), columnWidth),
+  );
   return (
     <Money
-      amount={amount}
+      amount={<LiveString select={(state) => formatNumber(figure.selectAmount(state))} />}
       size="display"
       weight="bold"
       color="summary-primary"
       signColor="summary-secondary"
-      fitScale={fitScale}
+      fontSize={fontSize}
       maxFontSizeMultiplier={1}
     />
   );
 }
 
 function Detail({ figure, columnWidth }: FigurePartProps) {
-  const detail = usePlanSelector(figure.selectDetail);
-  const fittedFontSize = columnWidth / (detail.length * DETAIL_CHARACTER_WIDTH_EM);
+  const fontSize = usePlanSelector((state) =>
+    fitFontSize('caption', figure.selectDetail(state).length * figure.detailCharacterWidthEm, columnWidth),
+  );
   return (
-    <SummaryText
-      maxFontSizeMultiplier={1}
-      style={fittedFontSize < TEXT_SIZES.caption.fontSize && { fontSize: fittedFontSize }}
-    >
-      {detail}
+    <SummaryText maxFontSizeMultiplier={1} style={{ fontSize }}>
+      <LiveString select={figure.selectDetail} />
     </SummaryText>
   );
 }
@@ -86,8 +86,10 @@ function Detail({ figure, columnWidth }: FigurePartProps) {
 function LoanFigure({ figure, isFolded }: { figure: LoanFigureDefinition; isFolded: boolean }) {
   const columnWidth = (useCardContentWidth() - COLUMN_GAP) * figure.columnShare;
   return (
-    <ExplainedFigure explain={figure.explain} flexGrow={figure.columnShare}>
-      <LiveText selectText={figure.selectLabel} />
+    <ExplainedFigure explain={figure.explain} columnShare={figure.columnShare}>
+      <SummaryText>
+        <LiveString select={figure.selectLabel} />
+      </SummaryText>
       <Amount figure={figure} columnWidth={columnWidth} />
       {!isFolded && <Detail figure={figure} columnWidth={columnWidth} />}
     </ExplainedFigure>

@@ -3,10 +3,9 @@ import { explainMsr, explainTdsr } from '../../../components/explanations/explai
 import { formatRatio } from '../../../format/number';
 import { usePlanSelector } from '../../../storage';
 import { Chip } from '../../../ui/Chip';
-import { createShiftStyle } from '../../../ui/createShiftStyle';
 import { COLUMN_GAP, LEFT_COLUMN_SHARE } from './columns';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
-import { LiveText, SummaryText } from './SummaryText';
+import { LiveString, SummaryText } from './SummaryText';
 
 /** Where the cap's marker sits on the bar, whatever the cap. */
 const CAP_FRACTION = 0.7;
@@ -41,7 +40,7 @@ function BarFill({ ratio: { ratioKey, capKey }, isPassed }: { ratio: RatioDefini
   return (
     <View
       className={`h-1 rounded-full ${isPassed ? 'bg-summary-accent' : 'bg-summary-danger'}`}
-      style={createShiftStyle(fraction - 1)}
+      style={{ width: `${fraction * 100}%` }}
     />
   );
 }
@@ -50,19 +49,20 @@ function RatioFigure({ ratio, columnShare }: { ratio: RatioDefinition; columnSha
   const isPassed = usePlanSelector(({ plan }) => plan[ratio.resultKey]);
   const isApplicable = isPassed !== null;
   return (
-    <ExplainedFigure explain={ratio.explain} flexGrow={columnShare}>
+    <ExplainedFigure explain={ratio.explain} columnShare={columnShare}>
       <View className="h-6 flex-row items-center justify-between">
         <View className="flex-row items-baseline gap-1">
           <SummaryText maxFontSizeMultiplier={1}>{ratio.label}</SummaryText>
           {isApplicable && (
-            <LiveText
-              selectText={({ plan }) => formatRatio(plan[ratio.ratioKey])}
+            <SummaryText
               size="body"
               weight="semibold"
               color="summary-primary"
               isTabular
               maxFontSizeMultiplier={1}
-            />
+            >
+              <LiveString select={({ plan }) => formatRatio(plan[ratio.ratioKey])} />
+            </SummaryText>
           )}
         </View>
         {isApplicable ? (
@@ -76,7 +76,7 @@ function RatioFigure({ ratio, columnShare }: { ratio: RatioDefinition; columnSha
         )}
       </View>
       <View className="mt-1 justify-center">
-        <View className="h-1 overflow-hidden rounded-full bg-summary-track">
+        <View className="h-1 rounded-full bg-summary-track">
           {isApplicable && <BarFill ratio={ratio} isPassed={isPassed} />}
         </View>
         {isApplicable && (

@@ -6,9 +6,10 @@ import { formatMoney } from '../../../format/number';
 import { usePlanSelector, type PlanState } from '../../../storage';
 import { Icon } from '../../../ui/Icon';
 import { useOpenOverlay } from '../../../ui/overlay/OverlayContext';
+import { useSettledValue } from '../../../ui/slider/activeDrag';
 import { Touchable } from '../../../ui/Touchable';
 import { StatusSheet } from '../status/StatusSheet';
-import { SummaryText } from './SummaryText';
+import { LiveString, SummaryText } from './SummaryText';
 
 function describeNextStep({ plan, getMaxPrice }: PlanState): string {
   if (plan.affordabilityStatus === 'NOT_ELIGIBLE') return 'See why';
@@ -21,18 +22,26 @@ function describeNextStep({ plan, getMaxPrice }: PlanState): string {
   return `Up to ${formatMoney(getMaxPrice() ?? plan.price)}`;
 }
 
+function describeStatus(state: PlanState): string {
+  return `${STATUS_LABELS[state.plan.affordabilityStatus]}, ${describeNextStep(state)}`;
+}
+
+function LiveStatusChip() {
+  const status = usePlanSelector(({ plan }) => plan.affordabilityStatus);
+  return <StatusChip status={status} isOnSummary maxFontSizeMultiplier={1} />;
+}
+
 export function StatusRow() {
   const openOverlay = useOpenOverlay();
-  const status = usePlanSelector(({ plan }) => plan.affordabilityStatus);
-  const nextStep = usePlanSelector(describeNextStep);
+  const accessibilityLabel = useSettledValue(usePlanSelector(describeStatus));
   return (
     <Touchable
-      aria-label={`${STATUS_LABELS[status]}, ${nextStep}`}
+      aria-label={accessibilityLabel}
       accessibilityHint="Shows the highest price and what would help"
       onPress={() => openOverlay(() => <StatusSheet />)}
       className="h-11 flex-row items-center justify-between"
     >
-      <StatusChip status={status} isOnSummary maxFontSizeMultiplier={1} />
+      <LiveStatusChip />
       <View className="-mr-1.5 shrink flex-row items-center">
         <SummaryText
           size="label"
@@ -41,7 +50,7 @@ export function StatusRow() {
           maxFontSizeMultiplier={1}
           className="shrink"
         >
-          {nextStep}
+          <LiveString select={describeNextStep} />
         </SummaryText>
         <Icon glyph={ChevronRight} size={16} color="summary-accent" />
       </View>

@@ -16,7 +16,7 @@ export function SummaryText(props: TextProps) {
   );
 }
 
-/** Subscribes by itself, so that a drag re-renders this text and none of the views around it. */
-export function LiveText({ selectText, ...props }: TextProps & { selectText: (state: PlanState) => string }) {
-  return <SummaryText {...props}>{usePlanSelector(selectText)}</SummaryText>;
+/** A string inside a text. It subscribes by itself, so that a drag re-renders no text or view around it. */
+export function LiveString({ select }: { select: (state: PlanState) => string }) {
+  return usePlanSelector(select);
 }
