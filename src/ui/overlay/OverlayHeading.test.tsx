@@ -5,8 +5,8 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import { TRANSITION_DURATION_MS } from '../tokens';
 
-function listFocusedLabels({ screenReader }) {
-  return screenReader.focusedViews.map((view) => view.props['aria-label']);
+function listFocusedTitles({ screenReader }) {
+  return screenReader.focusedViews.map((view) => view.props.children.props.children);
 }
 
 describe('screen reader focus', () => {
@@ -14,13 +14,13 @@ describe('screen reader focus', () => {
     ['an explanation', /^Min\. cash/, 'Minimum cash'],
     ['the status sheet', /^Affordable, /, 'Highest price you can afford'],
     ['a dialog', 'Save', 'Save profile'],
-  ])('moves to the heading of %s', async (_, buttonName, expectedLabel) => {
+  ])('moves to the heading of %s', async (_, buttonName, expectedTitle) => {
     const services = await renderApp();
 
     await pressButton(buttonName);
     await advanceTime(TRANSITION_DURATION_MS);
 
-    expect(listFocusedLabels(services)).toEqual([expectedLabel]);
+    expect(listFocusedTitles(services)).toEqual([expectedTitle]);
   });
 
   it('does not move to a sheet that closes during its opening transition', async () => {
@@ -30,7 +30,7 @@ describe('screen reader focus', () => {
     await pressButton('Close');
     await advanceTime(TRANSITION_DURATION_MS);
 
-    expect(listFocusedLabels(services)).toEqual([]);
+    expect(listFocusedTitles(services)).toEqual([]);
   });
 
   it('returns to a dialog when the dialog above it closes', async () => {
@@ -39,7 +39,7 @@ describe('screen reader focus', () => {
 
     await answerDialog('Cancel');
 
-    expect(listFocusedLabels(services).slice(-2)).toEqual(['Overwrite this profile?', 'Save profile']);
+    expect(listFocusedTitles(services).slice(-2)).toEqual(['Overwrite this profile?', 'Save profile']);
   });
 
   it('cannot reach the screen behind a sheet', async () => {

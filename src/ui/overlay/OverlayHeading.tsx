@@ -6,7 +6,7 @@ import { TRANSITION_DURATION_MS } from '../tokens';
 import { useOverlayLayer } from './OverlayContext';
 
 /** The one title of a sheet or dialog. It takes screen reader focus whenever its overlay becomes the topmost. */
-export function OverlayHeading({ children, ...textProps }: TextProps & { children: string }) {
+export function OverlayHeading(props: TextProps) {
   const { screenReader } = useServices();
   const { isTopmost } = useOverlayLayer();
   const viewRef = useRef<View>(null);
@@ -21,10 +21,8 @@ export function OverlayHeading({ children, ...textProps }: TextProps & { childre
   }, [isTopmost, screenReader]);
 
   return (
-    <View ref={viewRef} accessible role="heading" aria-label={children}>
-      <Text size="title" weight="bold" {...textProps}>
-        {children}
-      </Text>
+    <View ref={viewRef} accessible role="heading">
+      <Text size="title" weight="bold" {...props} />
     </View>
   );
 }
