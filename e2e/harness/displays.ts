@@ -42,6 +42,8 @@ export async function applyDisplay(page: Page, display: Display): Promise<void> 
   const session = await getCdpSession(page);
   await page.setViewportSize({ width: display.width, height: display.height });
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: display.insets });
+  // setFontScale reads each maxFontSizeMultiplier once, and some depend on the width.
+  await waitUntilSettled(page);
   await page.evaluate((fontScale) => window.harness.setFontScale(fontScale), display.fontScale);
   await waitUntilSettled(page);
 }
