@@ -5,7 +5,7 @@ import { PURCHASE_CASES } from '../../test/cases/purchaseCases';
 import { openTab, tapButton, tapRadio } from '../harness/controls';
 import type { ScreenState } from '../harness/screenState';
 import { seedOpenProfile } from '../harness/seedOpenProfile';
-import { tapElement } from '../harness/touch';
+import { scrollIntoView, tapElement } from '../harness/touch';
 
 function buildNamedProfile(name: string, overrides: PlanInputOverrides) {
   return buildProfile({ name, ...buildPlanInput(overrides) });
@@ -75,6 +75,14 @@ export const COMPARE_STATES: ScreenState[] = [
     },
   },
   { name: 'compare-three', seed: { profiles: PROFILES }, steps: compareThree },
+  {
+    name: 'compare-end',
+    seed: { profiles: PROFILES },
+    steps: async (page) => {
+      await compareThree(page);
+      await scrollIntoView(page.getByText(/^\+ and −/));
+    },
+  },
   { name: 'compare-largest-amounts', seed: { profiles: LARGEST_PROFILES }, steps: compareThree },
   { name: 'compare-draft', seed: DRAFT_SEED, steps: compareDraft },
   {

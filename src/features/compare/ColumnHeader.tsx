@@ -16,9 +16,10 @@ export function ColumnHeader({
   columns: { candidate: Candidate; status: AffordabilityStatus }[];
 }) {
   const { maxFontSizeMultiplier } = useColumnFit(columns.length, STATUS_WIDTH);
+  const hasDraft = columns.some(({ candidate }) => candidate.updatedAt === null);
   return (
     <View className="mx-4 mb-3 flex-row rounded-card bg-summary px-4 py-3.5" style={{ gap: COLUMN_GAP }}>
-      {columns.map(({ candidate, status }) => (
+      {columns.map(({ candidate, status }, columnIndex) => (
         <View
           key={candidate.id}
           accessible
@@ -26,18 +27,21 @@ export function ColumnHeader({
           aria-label={`${describeCandidate(candidate)}, ${STATUS_LABELS[status]}`}
           className="flex-1 justify-between gap-1"
         >
+          {columnIndex > 0 && (
+            <View className="absolute inset-y-0 w-px bg-summary-track" style={{ left: -COLUMN_GAP * 0.75 }} />
+          )}
           <View>
             <Text
               weight="semibold"
               color="summary-primary"
-              numberOfLines={candidate.updatedAt === null ? 2 : 3}
+              numberOfLines={hasDraft ? 2 : 3}
               maxFontSizeMultiplier={maxFontSizeMultiplier}
             >
               {candidate.name}
             </Text>
-            {candidate.updatedAt === null && (
+            {hasDraft && (
               <Text size="caption" color="summary-secondary" maxFontSizeMultiplier={maxFontSizeMultiplier}>
-                Unsaved
+                {candidate.updatedAt === null ? 'Unsaved' : 'Saved'}
               </Text>
             )}
           </View>

@@ -59,6 +59,13 @@ describe('the comparison', () => {
     expect(screen.getByLabelText('Client B, Not affordable')).toBeOnTheScreen();
   });
 
+  it('tells a saved profile from its unsaved draft', async () => {
+    await renderDraftComparison({ buyers: [{ age: 41 }] });
+
+    expect(screen.getByLabelText('Client A, Affordable')).toHaveTextContent(/Saved/);
+    expect(screen.getByLabelText('Client A (unsaved), Not affordable')).toHaveTextContent(/Unsaved/);
+  });
+
   it('shows how far a figure is from the first column', async () => {
     await renderDraftComparison({ property: { price: 900_000 } });
 

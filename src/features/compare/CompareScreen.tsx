@@ -47,7 +47,7 @@ export function CompareScreen() {
       <Screen title="Compare" onBack={navigation.goBack}>
         <EmptyState
           glyph={Columns2}
-          title="Two scenarios, side by side"
+          title="Plans side by side"
           message="Save a profile and change something in the Planner, or save a second profile. Then compare them here."
         >
           <Button

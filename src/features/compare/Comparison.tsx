@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RuleDateFooter } from '../../components/RuleDateFooter';
+import { Footnotes } from '../../components/schedule/Footnotes';
 import { formatCount } from '../../format/number';
 import { createPlanState, useRuleSet } from '../../storage';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -14,6 +15,10 @@ import { FigureCards } from './FigureCards';
 import { SharedInputsCard } from './SharedInputsCard';
 
 type ComparisonView = 'FIGURES' | 'INPUTS';
+
+const FIGURE_NOTES = [
+  '+ and − show the difference from the first column. Total cash needed includes any shortfall.',
+];
 
 function describeDifferenceCount(sections: InputRowSection[]): string {
   const rowCount = sections.flatMap(({ rows }) => rows).length;
@@ -58,7 +63,10 @@ export function Comparison({ candidates }: { candidates: Candidate[] }) {
           onChange={setView}
         />
         {view === 'FIGURES' ? (
-          <FigureCards states={states} names={names} />
+          <>
+            <FigureCards states={states} names={names} />
+            <Footnotes notes={FIGURE_NOTES} />
+          </>
         ) : (
           <>
             <DifferingInputsCard sections={differing} names={names} />

@@ -23,6 +23,7 @@ function InputCell({
       <Text
         size="label"
         weight={isMarked ? 'semibold' : 'medium'}
+        color={text === ABSENT_TEXT ? 'secondary' : 'primary'}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
       >
         {text}
@@ -35,12 +36,16 @@ function InputCell({
 export function DifferingInputsCard({ sections, names }: { sections: InputRowSection[]; names: string[] }) {
   return (
     <Card className="px-4 pb-1">
-      <Text role="heading" size="heading" weight="semibold" className="pb-1 pt-3.5">
+      <Text role="heading" size="heading" weight="semibold" className="pb-0.5 pt-3.5">
         Inputs that differ
       </Text>
-      {sections.length === 0 && (
+      {sections.length === 0 ? (
         <Text color="secondary" className="pb-3">
           None. These profiles have the same inputs.
+        </Text>
+      ) : (
+        <Text size="label" color="secondary" className="pb-1">
+          Compared with the first column
         </Text>
       )}
       {sections.map(({ title, rows }) => (
@@ -56,7 +61,12 @@ export function DifferingInputsCard({ sections, names }: { sections: InputRowSec
                 (text, index) => `${names[index]}, ${text === ABSENT_TEXT ? 'none' : text}`,
               )}
               cells={texts.map((text, index) => (
-                <InputCell key={index} text={text} isMarked={text !== texts[0]} columnCount={texts.length} />
+                <InputCell
+                  key={index}
+                  text={text}
+                  isMarked={text !== texts[0] && text !== ABSENT_TEXT}
+                  columnCount={texts.length}
+                />
               ))}
             />
           ))}

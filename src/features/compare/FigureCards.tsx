@@ -19,7 +19,12 @@ function FigureCell({ row: { amounts, isShortfall }, columnIndex, fit }: FigureC
   const amount = amounts[columnIndex] ?? null;
   if (amount === null) {
     return (
-      <Text color="secondary" maxFontSizeMultiplier={fit.maxFontSizeMultiplier}>
+      <Text
+        size="heading"
+        color="secondary"
+        maxFontSizeMultiplier={fit.maxFontSizeMultiplier}
+        style={{ fontSize: TEXT_SIZES.heading.fontSize * fit.fitScale }}
+      >
         None
       </Text>
     );
