@@ -33,7 +33,7 @@ function describeInstalment(plan: Plan): string {
   if (!repayment) return 'No loan';
   const [firstStep, secondStep] = repayment.steps;
   return firstStep && secondStep
-    ? `Paid in steps, from ${formatMoney(firstStep.instalment)} to ${formatMoney(repayment.peakInstalment)}`
+    ? `If paid out at once. In stages, it rises from ${formatMoney(firstStep.instalment)} to ${formatMoney(repayment.peakInstalment)}`
     : `${formatCount(plan.tenureYears, 'year')} at ${formatPercent(plan.ratePct)}`;
 }
 
@@ -64,7 +64,7 @@ function listOtherFigures(plan: Plan): ReportFigure[] {
           ? `Over ${formatCount(plan.tenureYears, 'year')} at ${formatPercent(plan.ratePct)}`
           : 'No loan',
     },
-    { label: 'Minimum cash', value: plan.minCash, detail: 'Of the downpayment' },
+    { label: 'Minimum cash', value: plan.minCash, detail: 'Part of the downpayment' },
     { label: 'Cash required now', value: plan.cashRequiredNow, detail: 'Deposit and stamp duty' },
     {
       label: 'Total debt servicing ratio (TDSR)',

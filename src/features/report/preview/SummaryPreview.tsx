@@ -4,34 +4,64 @@ import { Card, Divider } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { Money } from '../../../ui/Money';
 import { Text } from '../../../ui/Text';
-import { MAX_COMPACT_FONT_SCALE } from '../../../ui/tokens';
+import { MAX_COMPACT_FONT_SCALE, type ColorToken, type FontWeight, type TextSize } from '../../../ui/tokens';
 import type { ReportFigure, ReportSummary } from '../model/report';
 
-const FIGURE_STYLES = {
-  main: { size: 'title', weight: 'bold', color: 'summary-primary', secondaryColor: 'summary-secondary' },
-  other: { size: 'body', weight: 'semibold', color: 'primary', secondaryColor: 'secondary' },
-} as const;
+interface FigureValueProps {
+  value: ReportFigure['value'];
+  size: TextSize;
+  weight: FontWeight;
+  color: ColorToken;
+  signColor: ColorToken;
+}
 
-function FigureRow({ figure, variant }: { figure: ReportFigure; variant: keyof typeof FIGURE_STYLES }) {
-  const { label, value, detail, isPassed } = figure;
-  const { size, weight, color, secondaryColor } = FIGURE_STYLES[variant];
-  const valueProps = { size, weight, color, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
+function FigureValue({ value, signColor, ...textProps }: FigureValueProps) {
+  return typeof value === 'number' ? (
+    <Money
+      amount={value}
+      signColor={signColor}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      {...textProps}
+    />
+  ) : (
+    <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} {...textProps}>
+      {value}
+    </Text>
+  );
+}
+
+/** The lead figure has a row of its own. The others share a row if they fit. */
+function MainFigure({ figure: { label, value, detail }, isLead }: { figure: ReportFigure; isLead: boolean }) {
+  return (
+    <View accessible role="group" className={isLead ? 'w-full' : 'max-w-full grow'}>
+      <Text size="label" color="summary-secondary">
+        {label}
+      </Text>
+      <FigureValue
+        value={value}
+        size={isLead ? 'display' : 'title'}
+        weight="bold"
+        color="summary-primary"
+        signColor="summary-secondary"
+      />
+      <Text size="caption" color="summary-secondary">
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+function FigureRow({ figure: { label, value, detail, isPassed } }: { figure: ReportFigure }) {
   return (
     <View accessible role="group" className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {label}
-        </Text>
-        <Text size="caption" color={secondaryColor} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>{label}</Text>
+        <Text size="caption" color="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {detail}
         </Text>
       </View>
       <View className="items-end gap-0.5">
-        {typeof value === 'number' ? (
-          <Money amount={value} signColor={secondaryColor} {...valueProps} />
-        ) : (
-          <Text {...valueProps}>{value}</Text>
-        )}
+        <FigureValue value={value} size="body" weight="semibold" color="primary" signColor="secondary" />
         {isPassed !== undefined && (
           <Chip label={isPassed ? 'Pass' : 'Fail'} tone={isPassed ? 'success' : 'danger'} />
         )}
@@ -55,15 +85,17 @@ export function SummaryPreview({ summary }: { summary: ReportSummary }) {
           {reasons.length > 0 && <Text color="summary-primary">{reasons.join(' ')}</Text>}
         </View>
         <View className="h-px bg-summary-track" />
-        {mainFigures.map((figure) => (
-          <FigureRow key={figure.label} figure={figure} variant="main" />
-        ))}
+        <View className="flex-row flex-wrap gap-x-4 gap-y-3">
+          {mainFigures.map((figure, index) => (
+            <MainFigure key={figure.label} figure={figure} isLead={index === 0} />
+          ))}
+        </View>
       </View>
       <Card className="gap-2.5 p-4">
         {otherFigures.map((figure, index) => (
           <View key={figure.label} className="gap-2.5">
             {index > 0 && <Divider />}
-            <FigureRow figure={figure} variant="other" />
+            <FigureRow figure={figure} />
           </View>
         ))}
       </Card>
