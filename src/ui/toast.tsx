@@ -25,7 +25,7 @@ function ToastCard({ glyph, color, message }: { glyph: IconGlyph; color: ColorTo
   if (!message) return null;
   return (
     <View
-      className="mx-4 flex-row items-center gap-2.5 rounded-2xl border border-summary-track bg-summary px-4 py-3"
+      className="mx-4 flex-row items-center gap-2.5 rounded-2xl bg-summary-track px-4 py-3"
       style={{ boxShadow: SHADOWS.floating }}
     >
       <Icon glyph={glyph} color={color} />

@@ -6,6 +6,7 @@ const TEXT_AND_FILL_PAIRS = [
     ['primary', 'secondary', 'accent', 'danger', 'success'].map((text) => [text, fill]),
   ),
   ...['summary-primary', 'summary-secondary', 'summary-accent'].map((text) => [text, 'summary']),
+  ['summary-primary', 'summary-track'],
   ...Object.values(TONES).map(({ color, className }) => [color, className.replace('bg-', '')]),
   ['inverse', 'accent'],
   ['inverse', 'danger'],
