@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { openTab, pressButton, pressByRole } from '../../../test/userActions';
 import { DISCLAIMER } from '../../components/disclaimer';
@@ -132,7 +133,10 @@ it('shows the currency', async () => {
 
 it.each([
   ['version', 'Version 1.0.0'],
-  ['iPhone device backup', /iPhone’s device backup.*includes your profiles/],
+  [
+    'scope of the device backup',
+    Platform.OS === 'ios' ? /includes your profiles/ : /leaves out your profiles/,
+  ],
   ['disclaimer', DISCLAIMER],
   ['omissions', /^Bridging loans/],
 ])('states the %s in About', async (_, expectedText) => {

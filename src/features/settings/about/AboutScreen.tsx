@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DISCLAIMER } from '../../../components/disclaimer';
 import { BUILT_IN_RULE_SET } from '../../../domain';
@@ -29,7 +29,10 @@ const PRIVACY_POINTS = [
   {
     glyph: Smartphone,
     title: 'Your phone’s own backup',
-    text: 'An iPhone’s device backup, to iCloud or a computer, includes your profiles. Android’s cloud backup doesn’t, so use Back up in Settings.',
+    text:
+      Platform.OS === 'ios'
+        ? 'An iPhone’s device backup, to iCloud or a computer, includes your profiles.'
+        : 'Your phone’s cloud backup leaves out your profiles, so use “Back up” in this app’s Settings.',
   },
 ];
 
