@@ -55,7 +55,11 @@ export const SETTINGS_STATES: ScreenState[] = [
       await scrollIntoView(page.getByRole('button', { name: /^About/ }));
     },
   },
-  { name: 'settings-home-newer-rules', seed: { ...EDITED, rulesBasedOn: '2026-01-01' }, steps: openSettings },
+  {
+    name: 'settings-home-newer-rules',
+    seed: { ruleSet: { ...EDITED_RULE_SET, effectiveFrom: '2026-01-01' }, rulesBasedOn: '2026-01-01' },
+    steps: openSettings,
+  },
   {
     name: 'settings-home-unreadable-rules',
     seed: { ruleSet: { ...BUILT_IN_RULE_SET, tdsrCap: 7 } },

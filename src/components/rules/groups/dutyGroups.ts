@@ -116,7 +116,7 @@ export const SSD_GROUP: RuleGroup = {
     defineFixedSection('When the rates changed', [
       bindDate('ssdChangeDate', {
         label: 'SSD change date',
-        hint: 'Compared with the purchase date',
+        hint: 'By date of purchase',
       }),
     ]),
     defineSsdSection('ssdRatesPct', 'Bought on or after that date', 'SSD'),

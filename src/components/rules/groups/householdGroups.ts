@@ -18,11 +18,11 @@ export const CPF_GROUP: RuleGroup = {
       }),
       bindNumber('fullRetirementSum', 'money', amount, {
         label: 'Full Retirement Sum',
-        hint: 'A sale refund fills it first',
+        hint: 'Filled first by a CPF refund',
       }),
       bindNumber('cpfRetirementAge', 'years', age, {
         label: 'Retirement Account age',
-        hint: 'Withdrawals start too',
+        hint: 'Also when withdrawals start',
       }),
     ]),
     defineFixedSection('Monthly contribution', [
@@ -112,7 +112,10 @@ export const FEE_GROUP: RuleGroup = {
       bindNumber('hdbLegalFees', 'money', fee, { label: 'Legal fees with an HDB loan' }),
     ]),
     defineFixedSection('Taxes', [
-      bindNumber('mortgageDutyPct', 'percent', percentage, { label: 'Mortgage duty', hint: 'Of the loan' }),
+      bindNumber('mortgageDutyPct', 'percent', percentage, {
+        label: 'Mortgage duty',
+        hint: 'A share of the loan',
+      }),
       bindNumber('mortgageDutyCap', 'money', fee, { label: 'Mortgage duty cap' }),
       bindNumber('gstPct', 'percent', percentage, {
         label: 'GST',

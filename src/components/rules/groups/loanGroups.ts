@@ -17,14 +17,14 @@ export const LTV_GROUP: RuleGroup = {
   sections: [
     defineLtvSection({
       title: 'Standard tenure',
-      note: 'Only housing loans count.',
+      note: 'Only housing loans count as other loans.',
       labelSuffix: '',
       ltvKey: 'maxLtv',
       minCashKey: 'minCashPct',
     }),
     defineLtvSection({
       title: 'Long tenure',
-      note: 'Past the full-LTV limits in Tenure and age.',
+      note: 'For a loan that runs longer, or ends later in life, than “Tenure and age” allows at full LTV.',
       labelSuffix: ' (long tenure)',
       ltvKey: 'longTenureLtv',
       minCashKey: 'longTenureMinCashPct',
@@ -49,7 +49,7 @@ export const INCOME_TEST_GROUP: RuleGroup = {
     defineFixedSection('Stress test', [
       bindNumber('stressRateFloorPct', 'percent', interestRatePct, {
         label: 'Bank stress rate floor',
-        hint: 'A lower rate is tested at this one',
+        hint: 'Used if your rate is lower',
       }),
       bindNumber('hdbStressRateFloorPct', 'percent', interestRatePct, {
         label: 'HDB stress rate floor',
@@ -84,7 +84,8 @@ export const INCOME_TEST_GROUP: RuleGroup = {
 export const TENURE_GROUP: RuleGroup = {
   title: 'Tenure and age',
   getSummary: ({ bankMaxTenure }) => `Full LTV up to ${formatCount(bankMaxTenure, 'year')}`,
-  description: 'Past a full-LTV limit, a bank lends at its lower, long-tenure loan-to-value (LTV) limit.',
+  description:
+    'A bank lends its full loan-to-value (LTV) only within these limits. A longer loan gets a lower LTV.',
   sections: [
     defineFixedSection('Full-LTV limits', [
       bindNumber('bankMaxTenure', 'years', years, { label: 'Full-LTV tenure', hint: 'Private home or EC' }),
@@ -131,8 +132,8 @@ export const HDB_LOAN_GROUP: RuleGroup = {
       }),
       bindNumber('hdbProceedsRetainedPct', 'percent', percentage, { label: 'Share of sale proceeds kept' }),
       bindNumber('hdbMinProceedsRetained', 'money', amount, {
-        label: 'Least sale proceeds kept',
-        hint: 'If more than that share',
+        label: 'Min. sale proceeds kept',
+        hint: 'Even if the share is less',
       }),
     ]),
   ],

@@ -23,9 +23,9 @@ export function BuiltInValue({ change, text, detail, editor }: BuiltInValueProps
       onPress={() => editor.applyEdit('The built-in value', restoreBuiltIn)}
       className="min-h-11 justify-center"
     >
-      <View className="gap-1 rounded-xl bg-warning-subtle px-3 py-2">
+      <View className="gap-1 rounded-xl bg-muted px-3 py-2">
         <View className="flex-row items-center gap-1.5">
-          <Text size="label" weight="medium" color="warning" className="flex-1">
+          <Text size="label" weight="medium" className="flex-1">
             {text}
           </Text>
           <Icon glyph={RotateCcw} size={14} color="accent" />
@@ -34,7 +34,7 @@ export function BuiltInValue({ change, text, detail, editor }: BuiltInValueProps
           </Text>
         </View>
         {detail !== undefined && (
-          <Text size="label" color="warning">
+          <Text size="label" color="secondary">
             {detail}
           </Text>
         )}

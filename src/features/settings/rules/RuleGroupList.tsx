@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Building from 'lucide-react-native/icons/building';
+import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
@@ -27,7 +27,7 @@ const GROUP_ROWS: Record<RuleGroupId, { category: (typeof CATEGORIES)[number]; g
   LTV: { category: 'Loan rules', glyph: Landmark },
   INCOME_TESTS: { category: 'Loan rules', glyph: Scale },
   TENURE: { category: 'Loan rules', glyph: CalendarClock },
-  HDB_LOAN: { category: 'Loan rules', glyph: Building },
+  HDB_LOAN: { category: 'Loan rules', glyph: Building2 },
   BSD: { category: 'Stamp duties', glyph: Stamp },
   ABSD: { category: 'Stamp duties', glyph: Layers },
   SSD: { category: 'Stamp duties', glyph: Tag },

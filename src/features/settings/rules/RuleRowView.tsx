@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { RuleChange } from '../../../components/rules/listRuleChanges';
 import type { Rule, RuleRow, RuleTable } from '../../../components/rules/rule';
 import { formatDate } from '../../../format/date';
-import { DateField } from '../../../ui/DateField';
+import { DatePill } from '../../../ui/DatePill';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
@@ -21,20 +21,20 @@ interface RuleRowViewProps {
 
 export function RuleRowView({ row: { label, hint, rules, removal }, table, changes }: RuleRowViewProps) {
   const editor = useRuleEditor();
+  const isTableEdited = changes.some((change) => change.label === table?.label);
 
   function findChange(rule: Rule) {
     return changes.find((change) => change.label === rule.label);
   }
 
   function renderControl(rule: Rule) {
-    const isEdited = findChange(rule) !== undefined;
+    const isEdited = isTableEdited || findChange(rule) !== undefined;
     if (rule.kind === 'number')
       return <RulePill key={rule.label} rule={rule} isEdited={isEdited} editor={editor} />;
     return (
-      <DateField
+      <DatePill
         key={rule.label}
         label={rule.label}
-        hint={hint}
         value={rule.value}
         isEdited={isEdited}
         onChange={(isoDate) => editor.applyEdit(formatDate(isoDate), rule.createEdit(isoDate))}
@@ -52,7 +52,7 @@ export function RuleRowView({ row: { label, hint, rules, removal }, table, chang
 
   const controls = rules.map(renderControl);
   const labelCell = (
-    <View className="py-1">
+    <View className={table ? 'py-1' : 'py-1 pr-1'}>
       <Text>{label}</Text>
       {hint !== undefined && (
         <Text size="caption" color="secondary">
@@ -73,15 +73,11 @@ export function RuleRowView({ row: { label, hint, rules, removal }, table, chang
 
   return (
     <View className="py-1.5">
-      {rules[0]?.kind === 'date' ? (
-        controls
-      ) : (
-        <RuleColumns
-          table={table}
-          cells={label === null ? controls : [labelCell, ...controls]}
-          action={removeButton}
-        />
-      )}
+      <RuleColumns
+        table={table}
+        cells={label === null ? controls : [labelCell, ...controls]}
+        action={removeButton}
+      />
       {editor.refusal !== null && (
         <View accessible role="alert" aria-live="polite" className="py-1">
           <Notice tone="danger" message={editor.refusal} />

@@ -62,7 +62,7 @@ export function RulesStatusCard() {
         <Text size="label" color="summary-secondary">
           Rules from
         </Text>
-        <Text size="display" weight="bold" color="summary-primary">
+        <Text size="display" weight="bold" color="summary-primary" isTabular>
           {formatDate(ruleSet.effectiveFrom)}
         </Text>
       </View>
