@@ -77,8 +77,9 @@ async function captureScreenshots(): Promise<void> {
   const themes = THEMES.filter((theme) => theme === (options.theme ?? theme));
   if (themes.length === 0) throw new Error(`theme must be light or dark, received "${options.theme}"`);
   const displays = options.size?.map(parseDisplay) ?? DISPLAYS;
-  const variants = themes.flatMap((theme) =>
-    displays.map((display) => ({ display, theme, deviceScaleFactor: 2 })),
+  // Each display is applied once: returning to a smaller one would keep a stale scroll offset and text scale.
+  const variants = displays.flatMap((display) =>
+    themes.map((theme) => ({ display, theme, deviceScaleFactor: 2 })),
   );
 
   if (!options['skip-build']) buildPreview();
