@@ -51,9 +51,12 @@ export function PaymentCard({ payment }: { payment: Payment }) {
       className={`gap-2.5 rounded-card px-4 py-3.5 ${shortfall ? 'bg-danger-subtle' : 'bg-surface'}`}
     >
       <View>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text weight="semibold">{title}</Text>
-          <Money amount={amount} size="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />
+        <View className="flex-row items-baseline gap-2">
+          <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="flex-1">
+            {title}
+          </Text>
+          {/* Unscaled, it is as large as the scaled title, and leaves the title's longest word room. */}
+          <Money amount={amount} size="title" maxFontSizeMultiplier={1} />
         </View>
         <Text size="label" color="secondary">
           {subtitle}

@@ -18,11 +18,11 @@ function Bar({ bar, isSelected }: { bar: YearBar; isSelected: boolean }) {
     <View className="flex-1 items-center">
       <View className="h-32 w-full justify-end px-px">
         <View
-          className={`mb-0.5 rounded-[3px] ${isSelected ? 'bg-secondary' : 'bg-neutral'}`}
+          className={`mb-0.5 rounded-[3px] bg-secondary ${isSelected ? 'opacity-100' : 'opacity-30'}`}
           style={{ height: `${bar.interestHeightPct}%` }}
         />
         <View
-          className={`rounded-[3px] bg-loan ${isSelected ? 'opacity-100' : 'opacity-50'}`}
+          className={`rounded-[3px] bg-loan ${isSelected ? 'opacity-100' : 'opacity-60'}`}
           style={{ height: `${bar.principalHeightPct}%` }}
         />
       </View>

@@ -9,7 +9,7 @@ import { useTableLayout, type TableLayout } from './useTableLayout';
 
 const ROW_STYLES = {
   plain: { className: 'bg-transparent', weight: 'regular', color: 'primary' },
-  total: { className: 'bg-background', weight: 'semibold', color: 'primary' },
+  total: { className: 'bg-muted', weight: 'semibold', color: 'primary' },
   danger: { className: 'bg-danger-subtle', weight: 'semibold', color: 'danger' },
 } as const;
 

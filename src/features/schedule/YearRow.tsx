@@ -72,7 +72,7 @@ export function YearRow({ year, table, layout }: RowProps & { year: Amortisation
         />
       </Touchable>
       {isOpen && (
-        <View className="mx-2 mb-2 rounded-[14px] bg-background py-1">
+        <View className="mx-2 mb-2 rounded-[14px] bg-muted py-1">
           {year.months.map((month, index) => (
             <MonthRow
               key={month.monthNumber}
