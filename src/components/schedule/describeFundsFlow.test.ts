@@ -45,7 +45,7 @@ describe('listFundsNotes', () => {
     ],
     ['a chosen reserve', PURCHASE_CASES.newEc.overrides, /S\$20,000 of CPF.*you chose/],
     ['the Retirement Account transfer', PURCHASE_CASES.rightSizer.overrides, /S\$100,000 of the CPF refund/],
-    ['the monthly savings', PURCHASE_CASES.newFlat.overrides, /S\$1,656 of CPF a month/],
+    ['the monthly CPF contribution', PURCHASE_CASES.newFlat.overrides, /S\$1,656 a month/],
     [
       'unused grants',
       { property: { type: 'HDB', price: 400_000 }, funds: { grants: 100_000 } },

@@ -20,7 +20,7 @@ const MOVEMENT_LABELS: Record<FundsMovementKind, string> = {
   CPF_REFUND: 'CPF refund',
   RETIREMENT_TRANSFER: 'To Retirement Account',
   OTHER_FUNDS: 'Other funds',
-  CPF_SAVINGS: 'Monthly savings',
+  CPF_SAVINGS: 'CPF contributions',
   GRANTS: 'Housing grants',
   EXTRA_CASH: 'Extra cash needed',
   PAYMENT: 'Payment',
@@ -99,7 +99,7 @@ export function listFundsNotes(plan: Plan): string[] {
     unusedGrants >= 1 &&
       `${formatMoney(unusedGrants)} of your grants is not used. Grants pay only the part of the price that is left after the loan and any cash-only payment.`,
     plan.stages.some(({ cpfSavings }) => cpfSavings > 0) &&
-      `Monthly savings are ${formatMoney(cpf.netContribution)} of CPF a month${plan.loanAmount > 0 ? ', until the instalments start' : ''}.`,
+      `CPF contributions add ${formatMoney(cpf.netContribution)} a month${plan.loanAmount > 0 ? ', until the instalments start' : ''}.`,
     purchase.members.length > 0 && cpf.leaseFactor === 0 && 'The lease is too short for CPF to pay anything.',
     purchase.members.length > 0 ? 'CPF is the Ordinary Account.' : 'Foreigners have no CPF.',
     'Each figure is rounded on its own, so a balance may differ from its rows by S$1.',

@@ -8,7 +8,7 @@ import {
   type Plan,
   type Repayment,
 } from '../../domain';
-import { formatCount, formatMoney, formatNumber, formatPercent } from '../../format/number';
+import { formatCount, formatDifference, formatMoney, formatNumber, formatPercent } from '../../format/number';
 import { describeCpfCap } from '../explanations/describeCpfCap';
 import { omitAbsentItems } from '../omitAbsentItems';
 import { describeDueDate } from '../stageText';
@@ -65,7 +65,11 @@ function describeRateRises({ peakInstalment, rateRises }: Repayment, plan: Plan)
     ...rateRises.map((rise) => ({
       label: formatPercent(rise.ratePct),
       detail: `Up ${formatCount(rise.risePct, 'point')}`,
-      cells: [formatNumber(rise.peakInstalment), `+${formatNumber(rise.increase)}`],
+      // The difference of the rounded instalments, so that each row adds up as shown.
+      cells: [
+        formatNumber(rise.peakInstalment),
+        formatDifference(Math.round(rise.peakInstalment) - Math.round(peakInstalment)),
+      ],
     })),
   ];
   return { labelHeading: 'Rate', labelWidthEm: 6, cellHeadings: ['Instalment', 'Extra'], groups: [{ rows }] };
@@ -85,7 +89,7 @@ function describeMonthlyPayment(repayment: Repayment, paymentCount: number, plan
     shortfall: null,
     notes: omitAbsentItems([
       firstStep && secondStep
-        ? `They start at ${formatMoney(firstStep.instalment)} and rise to this as the loan is paid out.`
+        ? `The instalment starts at ${formatMoney(firstStep.instalment)} and rises to this as the loan is paid out.`
         : null,
       describeCpfCap(split),
     ]),

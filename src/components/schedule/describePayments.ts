@@ -60,7 +60,7 @@ function describeDutyAndCpf(stage: Stage, plan: Plan): string | null {
   if (reimbursableDuty === null || stage.amount === 0) return null;
   return reimbursableDuty >= 1
     ? `The CPF left at completion could pay back ${formatMoney(reimbursableDuty)} of this.`
-    : 'No spare CPF is left at completion to pay any of this back.';
+    : 'No spare CPF is left at completion to pay back this cash.';
 }
 
 function describeStage(stage: Stage, plan: Plan): Payment {

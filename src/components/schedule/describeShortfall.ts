@@ -35,10 +35,10 @@ function describeCashOnly(stage: Stage, plan: Plan): string {
 }
 
 function describeSpentFunds(reservedCpf: number, { assessment }: Plan): string {
-  if (assessment.purchase.members.length === 0) return 'Your cash has run out.';
+  if (assessment.purchase.members.length === 0) return 'Your cash runs out.';
   return reservedCpf > 0
-    ? `Your cash and CPF have run out, apart from ${formatMoney(reservedCpf)} that stays in CPF.`
-    : 'Your cash and CPF have run out.';
+    ? `Your cash and CPF run out, apart from ${formatMoney(reservedCpf)} that stays in CPF.`
+    : 'Your cash and CPF run out.';
 }
 
 /** null for a stage that is paid in full. */
@@ -66,8 +66,8 @@ export function describeFirstShortfall(plan: Plan): Warning | null {
   return {
     title: `You run out ${describeDueTime(firstShortStage)}.`,
     message: omitAbsentItems([
-      shortStages.length > 1 && `${shortStages.length} payments are short.`,
       describeExtraCash(plan),
+      shortStages.length > 1 && `That covers ${shortStages.length} payments.`,
     ]).join(' '),
   };
 }

@@ -92,7 +92,7 @@ describe('the payments', () => {
     await openSchedule(PURCHASE_CASES.lateProceeds.overrides);
 
     expect(
-      screen.getByText('You run out on day 56. 2 payments are short. You need S$261,050 more in cash.'),
+      screen.getByText('You run out on day 56. You need S$261,050 more in cash. That covers 2 payments.'),
     ).toBeOnTheScreen();
   });
 
@@ -172,6 +172,13 @@ describe('the instalments', () => {
 
     expect(getGroup('4%, Up 1 point, Instalment 2,639, Extra +268')).toBeOnTheScreen();
     expect(getGroup('5%, Up 2 points, Instalment 2,923, Extra +552')).toBeOnTheScreen();
+  });
+
+  it('show the extra instalment as the difference of the rounded instalments', async () => {
+    await openSchedule(PURCHASE_CASES.hdbResale.overrides, 'Instalments');
+
+    expect(getGroup('2.6%, Your rate, Instalment 1,973')).toBeOnTheScreen();
+    expect(getGroup('4.6%, Up 2 points, Instalment 2,443, Extra +470')).toBeOnTheScreen();
   });
 
   it('open a year into its 12 months', async () => {
