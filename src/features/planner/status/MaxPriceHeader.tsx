@@ -11,7 +11,7 @@ const MAX_HEADER_FONT_SCALE = 1.1;
 
 function describeCurrentPrice({ price, totalShortfall }: Plan): string {
   const priceText = `at ${formatMoney(price)}`;
-  return totalShortfall > 0 ? `${priceText}, ${formatMoney(totalShortfall)}\u00A0short` : priceText;
+  return totalShortfall > 0 ? `${priceText},\nshort by ${formatMoney(totalShortfall)}` : priceText;
 }
 
 export function MaxPriceHeader({ current: { plan, maxPrice } }: { current: Outcome }) {

@@ -61,7 +61,7 @@ describe('the status sheet', () => {
     await pressButton('Undo: Add S$28,100 in cash');
     await pressButton('Undo: Borrow over 24 years');
 
-    expect(getSheet().getByText('at S$1,000,000, S$228,100 short')).toBeOnTheScreen();
+    expect(getSheet().getByText('at S$1,000,000, short by S$228,100')).toBeOnTheScreen();
   });
 
   it('gives the reason and the deciding input when the buyer is not eligible', async () => {

@@ -19,9 +19,11 @@ function EffectRow({ effect: { label, value, difference } }: { effect: Suggestio
       <Text {...textProps} weight="medium" isTabular>
         {value}
       </Text>
-      <Text {...textProps} size="caption" color="secondary" isTabular className="min-w-[84px] text-right">
-        {difference}
-      </Text>
+      {difference !== '' && (
+        <Text {...textProps} size="caption" color="secondary" isTabular className="min-w-[84px] text-right">
+          {difference}
+        </Text>
+      )}
     </View>
   );
 }

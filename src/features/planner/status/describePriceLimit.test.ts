@@ -23,7 +23,9 @@ describe('describePriceLimit', () => {
   });
 
   it('names the stage that falls short one step above the highest price', () => {
-    expect(describeLimit({}).message).toMatch(/^At S\$1,076,000, you fall short at Completion \(day 98\)\./);
+    expect(describeLimit({}).message).toMatch(
+      /^At S\$1,076,000, you would fall short at Completion \(day\s98\)\./,
+    );
   });
 
   it('explains the lowest price when no price is affordable', () => {

@@ -48,11 +48,12 @@ export function describePriceLimit(current: Outcome, ruleSet: RuleSet): { title:
   if (!plan || !stage) {
     return { title: 'The top of the price range', message: 'The Planner goes no higher than this.' };
   }
-  const stageText = `${stage.label} (${describeDueDate(stage).toLowerCase()})`;
+  const dueDateText = describeDueDate(stage).toLowerCase().replaceAll(' ', '\u00A0');
+  const stageText = `${stage.label} (${dueDateText})`;
   return {
     title: `Limited by ${describeConstraint(stage, plan)}`,
     message: omitAbsentItems([
-      `${current.maxPrice === null ? 'Even at' : 'At'} ${formatMoney(plan.price)}, you fall short at ${stageText}.`,
+      `${current.maxPrice === null ? 'Even at' : 'At'} ${formatMoney(plan.price)}, you would fall short at ${stageText}.`,
       describeShortfall(stage, plan)?.message ?? null,
       isLoanRelevant(stage, plan) && describeLoan(plan),
     ]).join(' '),
