@@ -17,7 +17,7 @@ describe('describeSaleWorksheet', () => {
         { label: 'Sale price', value: 'S$700,000' },
         { label: 'Outstanding loan', value: '−S$200,000' },
         { label: 'CPF refund', value: '−S$250,000' },
-        { label: 'Agent fee, 2% + GST', value: '−S$15,260' },
+        { label: 'Agent fee, 2%\u00A0+\u00A0GST', value: '−S$15,260' },
         { label: 'Legal fees', value: '−S$3,000' },
         { label: 'Seller’s stamp duty', value: 'S$0' },
         { label: 'Net cash', value: 'S$231,740' },

@@ -10,7 +10,7 @@ export function listSaleDeductions(
   return [
     { label: 'Outstanding loan', amount: worksheet.outstandingLoan },
     { label: 'CPF refund', amount: cpfRefund },
-    { label: `Agent fee, ${formatPercent(worksheet.agentFeePct)} + GST`, amount: agentFee },
+    { label: `Agent fee, ${formatPercent(worksheet.agentFeePct)}\u00A0+\u00A0GST`, amount: agentFee },
     { label: 'Legal fees', amount: worksheet.legalFees },
     { label: `Seller’s stamp duty${ssdRateText}`, amount: ssd },
   ];

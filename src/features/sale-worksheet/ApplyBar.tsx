@@ -50,7 +50,7 @@ function describeNextStep(worksheet: SaleWorksheet, state: PlanState): NextStep 
       return { message: 'Choose the purchase date to finish.', buttonLabel: 'Use in Planner' };
     case 'DEFICIT_ABOVE_CASH':
       return {
-        message: `The deficit is ${formatMoney(deficit - getCashBeforeDeficit(worksheet, input))} more than your cash. You need that too before you can sell.`,
+        message: `The deficit is ${formatMoney(deficit - getCashBeforeDeficit(worksheet, input))} more than your cash. You can’t sell until you can pay it.`,
         isProblem: true,
         buttonLabel: 'Back to Planner',
       };
@@ -87,7 +87,7 @@ export function ApplyBar({ worksheet, onDone }: { worksheet: SaleWorksheet; onDo
 
   return (
     <BottomBar>
-      <View className="min-h-11 justify-center py-1">
+      <View className="min-h-12 justify-center py-1.5">
         <Text
           size="label"
           color={isProblem ? 'danger' : 'secondary'}

@@ -9,8 +9,14 @@ import { useCardContentWidth } from '../../ui/useCardContentWidth';
 
 const COLUMN_GAP = 12;
 
-function ResultFigure({ label, amount, isDeficit }: { label: string; amount: number; isDeficit?: boolean }) {
-  const columnWidth = (useCardContentWidth() - COLUMN_GAP) / 2;
+interface ResultFigureProps {
+  label: string;
+  amount: number;
+  fontSize: number;
+  isDeficit?: boolean;
+}
+
+function ResultFigure({ label, amount, fontSize, isDeficit }: ResultFigureProps) {
   return (
     <View accessible role="group" aria-label={`${label}, ${formatMoney(amount)}`} className="flex-1">
       <Text
@@ -26,8 +32,9 @@ function ResultFigure({ label, amount, isDeficit }: { label: string; amount: num
         weight="bold"
         color={isDeficit ? 'summary-danger' : 'summary-primary'}
         signColor={isDeficit ? 'summary-danger' : 'summary-secondary'}
-        fontSize={fitFontSize('display', estimateMoneyWidthEm(amount), columnWidth)}
+        fontSize={fontSize}
         maxFontSizeMultiplier={1}
+        className="h-9"
       />
     </View>
   );
@@ -35,14 +42,17 @@ function ResultFigure({ label, amount, isDeficit }: { label: string; amount: num
 
 /** Pinned. Its height depends on no figure, so that a slider never moves under a finger. */
 export function ResultCard({ proceeds: { netCash, deficit, cpfRefund } }: { proceeds: SaleProceeds }) {
+  const columnWidth = (useCardContentWidth() - COLUMN_GAP) / 2;
+  const widestFigureEm = estimateMoneyWidthEm(Math.max(netCash, deficit, cpfRefund));
+  const fontSize = fitFontSize('display', widestFigureEm, columnWidth);
   return (
     <View className="mx-4 mb-3 flex-row rounded-card bg-summary px-4 pb-3 pt-3.5" style={{ gap: COLUMN_GAP }}>
       {deficit > 0 ? (
-        <ResultFigure label="Deficit" amount={deficit} isDeficit />
+        <ResultFigure label="Deficit" amount={deficit} fontSize={fontSize} isDeficit />
       ) : (
-        <ResultFigure label="Net cash" amount={netCash} />
+        <ResultFigure label="Net cash" amount={netCash} fontSize={fontSize} />
       )}
-      <ResultFigure label="CPF refund" amount={cpfRefund} />
+      <ResultFigure label="CPF refund" amount={cpfRefund} fontSize={fontSize} />
     </View>
   );
 }

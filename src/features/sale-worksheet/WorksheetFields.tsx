@@ -4,6 +4,7 @@ import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/DateField';
 import { Notice } from '../../ui/Notice';
 import { SliderField } from '../../ui/slider/SliderField';
+import { Text } from '../../ui/Text';
 import type { WorksheetEditor } from './useWorksheetEditor';
 
 const NUMBER_FIELDS = [
@@ -45,7 +46,7 @@ const NUMBER_FIELDS = [
 ] as const;
 
 function describeSsd({ ssdTerms }: SaleProceeds): string {
-  if (!ssdTerms) return 'The two dates decide the seller’s stamp duty';
+  if (!ssdTerms) return 'The dates set the seller’s stamp duty';
   const { ratePct, ownershipYear } = ssdTerms;
   return `${ratePct > 0 ? formatPercent(ratePct) : 'No'} seller’s stamp duty: sold in year ${ownershipYear}`;
 }
@@ -54,7 +55,10 @@ export function WorksheetFields({ editor, proceeds }: { editor: WorksheetEditor;
   const { worksheet, startEdit, previewEdit, commitEdit, cancelEdit } = editor;
   return (
     <>
-      <Card className="gap-1 px-4 pb-4 pt-2">
+      <Card className="gap-1 p-4">
+        <Text role="heading" size="heading" weight="semibold">
+          The home you are selling
+        </Text>
         <DateField
           label="Purchase date"
           hint="When you exercised the option to buy it"
