@@ -28,6 +28,12 @@ describe('describePriceLimit', () => {
     );
   });
 
+  it('names a CPF top-up that takes the cash for a cash-only payment', () => {
+    expect(describeLimit({ funds: { cash: 50_000, cpfTopUp: 80_000 } }).message).toContain(
+      'Your CPF top-up takes S$50,000 of your cash.',
+    );
+  });
+
   it('explains the lowest price when no price is affordable', () => {
     expect(describeLimit({ funds: { cash: 0 } }).message).toMatch(/^Even at S\$100,000, /);
   });

@@ -41,6 +41,13 @@ function describeLoan(plan: Plan): string {
   return `The loan stops at ${formatMoney(plan.loanAmount)}, ${reason}.`;
 }
 
+function describeTopUp(stage: Stage, plan: Plan): string | null {
+  const { topUp } = plan.assessment.cpf;
+  return topUp > 0 && determineShortfallCause(stage, plan).isCashOnly
+    ? `Your CPF top-up takes ${formatMoney(topUp)} of your cash.`
+    : null;
+}
+
 /** What holds the highest price of an eligible purchase where it is. */
 export function describePriceLimit(current: Outcome, ruleSet: RuleSet): { title: string; message: string } {
   const plan = calculatePlanAboveMaxPrice(current, ruleSet);
@@ -55,6 +62,7 @@ export function describePriceLimit(current: Outcome, ruleSet: RuleSet): { title:
     message: omitAbsentItems([
       `${current.maxPrice === null ? 'Even at' : 'At'} ${formatMoney(plan.price)}, you would fall short at ${stageText}.`,
       describeShortfall(stage, plan)?.message ?? null,
+      describeTopUp(stage, plan),
       isLoanRelevant(stage, plan) && describeLoan(plan),
     ]).join(' '),
   };
