@@ -15,7 +15,6 @@ interface RateRise {
   risePct: number;
   ratePct: number;
   peakInstalment: number;
-  increase: number;
 }
 
 export interface Repayment {
@@ -53,13 +52,8 @@ export function determineRepayment({ drawdowns, stages, ratePct, tenureYears }: 
 
   function calculateRateRise(risePct: number): RateRise {
     const higherRatePct = ratePct + risePct;
-    const higherInstalment = calculatePeakInstalment(listDrawdowns(stages, higherRatePct, tenureYears));
-    return {
-      risePct,
-      ratePct: higherRatePct,
-      peakInstalment: higherInstalment,
-      increase: higherInstalment - peakInstalment,
-    };
+    const higherDrawdowns = listDrawdowns(stages, higherRatePct, tenureYears);
+    return { risePct, ratePct: higherRatePct, peakInstalment: calculatePeakInstalment(higherDrawdowns) };
   }
 
   return {
