@@ -38,7 +38,7 @@ export function explainMinCash(source: ExplanationSource): Explanation {
     rows: plan.requiredCash - plan.minCash >= 1 ? rows : [],
     notes: omitAbsentItems([
       hasBankLoan && describeLtvTier(source),
-      'Deposits paid in cash count towards it. Stamp duty and fees come on top.',
+      'Deposits paid in cash count towards the minimum. Stamp duty and fees come on top.',
     ]),
   };
 }

@@ -35,7 +35,7 @@ export function explainBsd({ plan }: ExplanationSource): Explanation {
   return {
     title: 'Buyer’s stamp duty (BSD)',
     value: plan.bsd,
-    summary: `Every buyer pays it, in bands, on ${describeDutyBase(plan)}.`,
+    summary: `Charged once, in bands, on ${describeDutyBase(plan)}.`,
     rows: [
       ...plan.bsdBands.map(({ amount, ratePct, duty }, index) => ({
         label: `${formatPercent(ratePct)} of the ${index === 0 ? 'first' : 'next'} ${formatMoney(amount)}`,

@@ -110,9 +110,10 @@ export function describeIncomeForFullLtv(plan: Plan): string | null {
   if (requiredIncome === null) return null;
   const { income, incomeCeiling } = plan.assessment;
   const extraIncome = Math.ceil(requiredIncome - income.assessedIncome);
+  const comparison = income.assessedIncome > 0 ? `, ${formatMoney(extraIncome)} more than now,` : '';
   return omitAbsentItems([
-    `Income limits this loan. A counted income of ${formatMoney(requiredIncome)} a month,`,
-    `${formatMoney(extraIncome)} more than now, would support the full ${formatMoney(plan.ltvLimit)}.`,
+    `Income limits this loan. A counted income of ${formatMoney(requiredIncome)} a month${comparison}`,
+    `would support the full ${formatMoney(plan.ltvLimit)}.`,
     plan.loanLimitAfterCpf !== null &&
       plan.loanLimitAfterCpf < plan.ltvLimit &&
       `HDB would still lend only ${formatMoney(plan.loanLimitAfterCpf)}, after your CPF is used.`,

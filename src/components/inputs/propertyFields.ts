@@ -27,7 +27,7 @@ function describeValuation({ input, plan }: FieldContext): string {
 
 function describeLease({ input, plan, ruleSet }: FieldContext): string {
   const { leaseFactor } = plan.assessment.cpf;
-  if (input.property.remainingLeaseYears === null) return 'Taken as long or freehold until you set it';
+  if (input.property.remainingLeaseYears === null) return 'Taken as long enough until you set it';
   if (leaseFactor === 1) return `Lasts until the youngest buyer is ${ruleSet.leaseCoverageAge}`;
   if (leaseFactor === 0) return 'Too short for CPF, HDB and most banks';
   return `Limits CPF to ${formatPercent(leaseFactor * 100, 1)} of the home’s value`;
@@ -106,7 +106,7 @@ export const PROPERTY_FIELDS: InputField[] = [
     automatic: {
       isActive: ({ input }) => input.property.remainingLeaseYears === null,
       valueText: 'Long',
-      resetLabel: 'Take the lease as long or freehold',
+      resetLabel: 'Take the lease as long enough',
       reset: ({ input }) => updateGroup(input, 'property', { remainingLeaseYears: null }),
     },
   },

@@ -34,7 +34,7 @@ export function summariseFunds({ plan }: PlanState): string {
   const totalCpf = cpf.openingBalance + cpf.usableRefund + cpf.grants;
   return omitAbsentItems([
     `Cash ${formatNumber(totalCash)}`,
-    totalCpf > 0 && `CPF ${formatNumber(totalCpf)}`,
+    totalCpf > 0 && `${cpf.grants > 0 ? 'CPF and grants' : 'CPF'} ${formatNumber(totalCpf)}`,
   ]).join(' · ');
 }
 
