@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { Text } from './Text';
-import { MAX_COMPACT_FONT_SCALE, SHADOWS } from './tokens';
+import { SHADOWS } from './tokens';
 import { Touchable } from './Touchable';
+
+/** Three labels share one line, and a larger one touches the edges of its segment at 360 pt. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface ChoiceOption<Value> {
   value: Value;
@@ -66,7 +69,7 @@ export function SegmentedControl<Value extends string | number>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'primary' : 'secondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               >
                 {option.label}
               </Text>

@@ -64,8 +64,8 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-2">
-      <Text>{label}</Text>
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 pb-2">
+      <Text className="grow">{label}</Text>
       <ValuePill
         label={label}
         text={options.find((option) => option.value === value)?.label ?? ''}

@@ -23,7 +23,7 @@ function Row({ row: { label, value, detail, barFraction, badge, isTotal } }: { r
     <View accessible className="gap-1">
       {isTotal && <Divider className="mb-2" />}
       <View className="flex-row items-center gap-3">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text weight={isTotal || badge ? 'semibold' : 'regular'}>{label}</Text>
           {badge !== undefined && <Chip label={badge} tone="accent" />}
         </View>
@@ -63,7 +63,7 @@ export function ExplanationBody({ explanation: { summary, rows, notes } }: { exp
         <Row key={index} row={row} />
       ))}
       {notes.length > 0 && (
-        <View className="gap-2 rounded-[14px] bg-background p-3">
+        <View className="gap-2 rounded-[14px] bg-muted p-3">
           {notes.map((note) => (
             <Text key={note} size="label">
               {note}

@@ -1,10 +1,17 @@
 import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { MAX_COMPACT_FONT_SCALE } from '../tokens';
 import { KeypadLayoutContext, SetKeypadAnchorContext, useKeypad } from './KeypadContext';
 
-/** Room below the edited pill for its hint and slider. */
-const ANCHOR_BOTTOM_MARGIN = 56;
+/** Room below the edited pill for its hint and slider, at a font scale of 1. */
+const ANCHOR_BOTTOM_MARGIN = 60;
 
 /** Scrolls the enclosing `KeypadScrollView` to show as much of a view as fits, from its top. */
 export const RevealViewContext = createContext<(view: View) => void>(() => {});
@@ -20,6 +27,8 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
   const { closeKeypad } = useKeypad();
   const keypad = use(KeypadLayoutContext);
   const isMotionReduced = useReducedMotion();
+  const anchorMargin =
+    ANCHOR_BOTTOM_MARGIN * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
@@ -44,8 +53,8 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
 
   const revealAnchor = useEffectEvent(revealView);
   useEffect(() => {
-    if (anchor && keypad.height > 0) revealAnchor(anchor, keypad.top - ANCHOR_BOTTOM_MARGIN);
-  }, [anchor, keypad.top, keypad.height, viewportHeight]);
+    if (anchor && keypad.height > 0) revealAnchor(anchor, keypad.top - anchorMargin);
+  }, [anchor, anchorMargin, keypad.top, keypad.height, viewportHeight]);
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

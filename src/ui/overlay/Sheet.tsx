@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -33,6 +33,7 @@ export function Sheet({ accessibilityLabel, header, children, closeLabel = 'Clos
   const { progress, dismiss } = useOverlayLayer();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE;
+  const scrollViewRef = useRef<ScrollView>(null);
   const dragOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * maxHeight + dragOffset.get() }],
@@ -64,6 +65,10 @@ export function Sheet({ accessibilityLabel, header, children, closeLabel = 'Clos
           </View>
         </GestureDetector>
         <ScrollView
+          ref={scrollViewRef}
+          // Shows that there is more, when a row happens to end at the button.
+          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+          persistentScrollbar
           tabIndex={0}
           alwaysBounceVertical={false}
           className="grow-0"
