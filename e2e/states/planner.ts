@@ -67,6 +67,7 @@ export const PLANNER_STATES: ScreenState[] = [
   { name: 'planner-affordable', seed: HDB_RESALE, steps: (page) => switchToGroup(page, 'Property') },
   {
     name: 'planner-not-affordable',
+    isTransient: true,
     seed: SHORT_OF_DUTY,
     steps: (page) => showField(page, 'Funds', 'Cash on hand'),
   },
@@ -81,6 +82,7 @@ export const PLANNER_STATES: ScreenState[] = [
   }),
   {
     name: 'planner-tenure-cut',
+    isTransient: true,
     seed: seedOpenProfile({ buyers: [{ age: 60 }] }),
     steps: (page) => showField(page, 'Loan', 'Tenure'),
   },
@@ -120,7 +122,10 @@ export const PLANNER_STATES: ScreenState[] = [
   { name: 'planner-expanded-hdb-resale', seed: HDB_RESALE, steps: expandAllGroups },
   {
     name: 'planner-expanded-new-flat',
-    seed: seedOpenProfile({ property: { type: 'HDB', saleType: 'NEW', price: 400_000 } }),
+    seed: seedOpenProfile({
+      buyers: [{ monthlyIncome: 7_000 }],
+      property: { type: 'HDB', saleType: 'NEW', price: 400_000 },
+    }),
     steps: expandAllGroups,
   },
   createExplanationState('max-loan', /^Max loan/),

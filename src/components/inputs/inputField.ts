@@ -31,6 +31,8 @@ export interface NumberField extends Field<number> {
   kind: 'number';
   unit: Unit;
   range: NumericRange;
+  /** True while the plan uses a different value from the one entered, which the hint then explains. */
+  isOverridden?: (context: FieldContext) => boolean;
   getMarker?: (context: FieldContext) => number | null;
   /** True where a value of 0 is worth stating in a list of inputs. */
   isEssential?: boolean;

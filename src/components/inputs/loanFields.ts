@@ -10,11 +10,16 @@ function describeAmount({ input, plan }: FieldContext): string {
   return `Set by you; the maximum is ${formatMoney(plan.maxLoan)}`;
 }
 
-function describeTenure({ input, plan, ruleSet }: FieldContext): string {
+function isTenureCut({ input, plan }: FieldContext): boolean {
+  return plan.tenureYears < input.loan.tenureYears;
+}
+
+function describeTenure(context: FieldContext): string {
+  const { plan, ruleSet } = context;
   const { fullLtvTenureYears, longTenureReason } = plan.assessment.loanTerms;
   const ltvText = formatPercent(plan.ltvLimitPct, 1);
   if (plan.tenureYears === 0) return `No loan: ${describeTenureLimit(plan, ruleSet)}`;
-  if (plan.tenureYears < input.loan.tenureYears) {
+  if (isTenureCut(context)) {
     const cutText = `Cut to ${formatCount(plan.tenureYears, 'year')}`;
     return longTenureReason === null
       ? `${cutText}: ${describeTenureLimit(plan, ruleSet)}`
@@ -40,6 +45,7 @@ export const LOAN_AMOUNT_FIELD: NumberField = {
       ? input
       : updateGroup(input, 'loan', { amount: Math.min(amount, plan.maxLoan), isAmountManual: true }),
   getHint: describeAmount,
+  isOverridden: ({ plan }) => plan.isLoanCapped,
   getMarker: ({ plan }) => plan.maxLoan,
   automatic: {
     isActive: ({ input }) => !input.loan.isAmountManual,
@@ -69,6 +75,7 @@ export const LOAN_FIELDS: InputField[] = [
     range: INPUT_RANGES.tenureYears,
     ...bindGroup('loan', 'tenureYears'),
     getHint: describeTenure,
+    isOverridden: isTenureCut,
     getMarker: ({ plan }) => {
       const { fullLtvTenureYears } = plan.assessment.loanTerms;
       return fullLtvTenureYears >= INPUT_RANGES.tenureYears.min ? fullLtvTenureYears : null;

@@ -1,10 +1,11 @@
 import { createContext } from 'react';
 
-export interface LiveValue {
+interface LiveValue {
   value: number;
   /** The formatted `value`. */
   text: string;
   hint?: string;
+  isHintWarning?: boolean;
   marker: number | null;
 }
 

@@ -19,6 +19,7 @@ const BOTTOM_PADDING = 4;
 interface SliderFieldProps extends NumberInputProps {
   /** At most about 46 characters, which is one line at 360 pt. */
   hint?: string;
+  isHintWarning?: boolean;
   /** A value to mark on the track. */
   marker?: number | null;
   /** The way back to a value that was estimated or followed another. */
@@ -26,12 +27,28 @@ interface SliderFieldProps extends NumberInputProps {
   ref?: Ref<View>;
 }
 
-interface FieldLayoutProps extends Omit<SliderFieldProps, 'hint' | 'marker'> {
+interface FieldLayoutProps extends Omit<SliderFieldProps, 'hint' | 'isHintWarning' | 'marker'> {
   hasHint: boolean;
 }
 
 function LiveString({ name }: { name: 'text' | 'hint' }) {
   return use(LiveValueContext)[name];
+}
+
+function Hint({ lineCount, height }: { lineCount: number; height: number }) {
+  const { isHintWarning } = use(LiveValueContext);
+  return (
+    <Text
+      size="caption"
+      color={isHintWarning ? 'warning' : 'secondary'}
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      className="pointer-events-none -mb-1.5 -mt-1"
+      style={{ height }}
+    >
+      <LiveString name="hint" />
+    </Text>
+  );
 }
 
 // The height is fixed, so a new value lays out no other row. The compiler cannot memoise spread props, hence `memo`.
@@ -55,29 +72,18 @@ const FieldLayout = memo(function FieldLayout({ hasHint, reset, ref, ...inputPro
           <LiveString name="text" />
         </KeypadPill>
       </View>
-      {hasHint && (
-        <Text
-          size="caption"
-          color="secondary"
-          numberOfLines={hintLineCount}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          className="pointer-events-none -mb-1.5 -mt-1"
-          style={{ height: hintHeight }}
-        >
-          <LiveString name="hint" />
-        </Text>
-      )}
+      {hasHint && <Hint lineCount={hintLineCount} height={hintHeight} />}
       <Slider {...inputProps} />
     </View>
   );
 });
 
 /** A labelled number with its keypad pill and slider. */
-export function SliderField({ value, hint, marker = null, ...props }: SliderFieldProps) {
+export function SliderField({ value, hint, isHintWarning, marker = null, ...props }: SliderFieldProps) {
   const settledValue = useSettledValue(value);
   const text = props.valueText ?? formatQuantity(value, props.unit);
   return (
-    <LiveValueContext value={{ value, text, hint, marker }}>
+    <LiveValueContext value={{ value, text, hint, isHintWarning, marker }}>
       <FieldLayout {...props} value={settledValue} hasHint={hint !== undefined} />
     </LiveValueContext>
   );

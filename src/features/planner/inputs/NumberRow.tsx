@@ -13,11 +13,12 @@ export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerInde
   const editor = useInputEditor();
   const rowRef = useRef<View>(null);
   const subscribe = useOnScreenSubscription(rowRef);
-  const { value, hint, marker, isAutomatic } = usePlanView((state) => {
+  const { value, hint, isOverridden, marker, isAutomatic } = usePlanView((state) => {
     const context = createFieldContext(state, buyerIndex);
     return {
       value: field.getValue(context),
       hint: field.getHint?.(context),
+      isOverridden: field.isOverridden?.(context),
       marker: field.getMarker?.(context),
       isAutomatic: automatic?.isActive(context),
     };
@@ -44,6 +45,7 @@ export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerInde
       value={value}
       valueText={isAutomatic ? automatic?.valueText : undefined}
       hint={hint}
+      isHintWarning={isOverridden}
       marker={marker}
       reset={reset}
       onEditStart={editor.startEdit}

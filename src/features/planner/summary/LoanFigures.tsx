@@ -50,15 +50,24 @@ const INSTALMENT: LoanFigureDefinition = {
   columnShare: 1 - LEFT_COLUMN_SHARE,
 };
 
+const FIGURES = [MAX_LOAN, INSTALMENT];
+
 interface FigurePartProps {
   figure: LoanFigureDefinition;
-  columnWidth: number;
+  /** Of both columns, without the gap. */
+  rowWidth: number;
 }
 
-function Amount({ figure, columnWidth }: FigurePartProps) {
-  const fontSize = usePlanSelector((state) =>
-    fitFontSize('display', estimateMoneyWidthEm(figure.selectAmount(state)), columnWidth),
+/** Both amounts have the size of the tighter one, so that they share a baseline. */
+function fitAmounts(state: PlanState, rowWidth: number): number {
+  const widthsEm = FIGURES.map(
+    ({ selectAmount, columnShare }) => estimateMoneyWidthEm(selectAmount(state)) / columnShare,
   );
+  return fitFontSize('display', Math.max(...widthsEm), rowWidth);
+}
+
+function Amount({ figure, rowWidth }: FigurePartProps) {
+  const fontSize = usePlanSelector((state) => fitAmounts(state, rowWidth));
   return (
     <Money
       amount={<LiveString select={(state) => formatNumber(figure.selectAmount(state))} />}
@@ -72,7 +81,8 @@ function Amount({ figure, columnWidth }: FigurePartProps) {
   );
 }
 
-function Detail({ figure, columnWidth }: FigurePartProps) {
+function Detail({ figure, rowWidth }: FigurePartProps) {
+  const columnWidth = rowWidth * figure.columnShare;
   const fontSize = usePlanSelector((state) =>
     fitFontSize('caption', figure.selectDetail(state).length * figure.detailCharacterWidthEm, columnWidth),
   );
@@ -84,14 +94,14 @@ function Detail({ figure, columnWidth }: FigurePartProps) {
 }
 
 function LoanFigure({ figure, isFolded }: { figure: LoanFigureDefinition; isFolded: boolean }) {
-  const columnWidth = (useCardContentWidth() - COLUMN_GAP) * figure.columnShare;
+  const rowWidth = useCardContentWidth() - COLUMN_GAP;
   return (
     <ExplainedFigure explain={figure.explain} columnShare={figure.columnShare}>
       <SummaryText>
         <LiveString select={figure.selectLabel} />
       </SummaryText>
-      <Amount figure={figure} columnWidth={columnWidth} />
-      {!isFolded && <Detail figure={figure} columnWidth={columnWidth} />}
+      <Amount figure={figure} rowWidth={rowWidth} />
+      {!isFolded && <Detail figure={figure} rowWidth={rowWidth} />}
     </ExplainedFigure>
   );
 }
