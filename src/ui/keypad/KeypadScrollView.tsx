@@ -7,9 +7,10 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { MAX_COMPACT_FONT_SCALE } from '../tokens';
+import { MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN } from '../tokens';
 import { KeypadLayoutContext, SetKeypadAnchorContext, useKeypad } from './KeypadContext';
 
+const CARD_GAP = 12;
 /** Room below the edited pill for its hint and slider, at a font scale of 1. */
 const ANCHOR_BOTTOM_MARGIN = 60;
 
@@ -74,17 +75,19 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          gap: CARD_GAP,
+          paddingHorizontal: SCREEN_MARGIN,
+          paddingBottom: SCREEN_MARGIN + bottomInset + (hasSpacer ? keypad.height : 0),
+        }}
         scrollEventThrottle={16}
         onScroll={trackScroll}
         // Not onScroll, which also fires when the edited row is brought into view.
         onScrollBeginDrag={closeKeypad}
       >
         <SetKeypadAnchorContext value={setAnchor}>
-          <RevealViewContext value={revealView}>
-            <View className="gap-3 px-4 pb-4">{children}</View>
-          </RevealViewContext>
+          <RevealViewContext value={revealView}>{children}</RevealViewContext>
         </SetKeypadAnchorContext>
-        <View style={{ height: bottomInset + (hasSpacer ? keypad.height : 0) }} />
       </ScrollView>
     </View>
   );
