@@ -3,11 +3,12 @@ import Save from 'lucide-react-native/icons/save';
 import { useHasUnsavedChanges } from '../../storage';
 import { HeaderAction } from '../../ui/HeaderAction';
 import { useKeypad } from '../../ui/keypad/KeypadContext';
+import { useSettledValue } from '../../ui/slider/activeDrag';
 import { useExclusiveAction } from '../../ui/useExclusiveAction';
 import { useDraftActions } from './useDraftActions';
 
 export function SaveActions() {
-  const hasUnsavedChanges = useHasUnsavedChanges();
+  const hasUnsavedChanges = useSettledValue(useHasUnsavedChanges());
   const { saveDraft, saveDraftAs } = useDraftActions();
   const { closeKeypad } = useKeypad();
   const runExclusively = useExclusiveAction();

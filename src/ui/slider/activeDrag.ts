@@ -23,9 +23,17 @@ function runAfterDrag(task: () => void): () => void {
   return () => deferredTasks.delete(task);
 }
 
-/** Follows `value`, except during a drag. For props that are not drawn, such as a screen reader's label. */
-export function useSettledValue<Value extends string | number>(value: Value): Value {
+/** Follows `value`, except during a drag. For what nobody can use until then, such as a screen reader's label. */
+export function useSettledValue<Value extends string | number | boolean>(value: Value): Value {
   const [settledValue, setSettledValue] = useState(value);
   useEffect(() => runAfterDrag(() => setSettledValue(value)), [value]);
   return settledValue;
+}
+
+/** Follows `value`, but does not rise during a drag. For a fitted font size, which would otherwise flicker. */
+export function useDragMinimum(value: number): number {
+  const [minimum, setMinimum] = useState(value);
+  if (value < minimum) setMinimum(value);
+  useEffect(() => runAfterDrag(() => setMinimum(value)), [value]);
+  return minimum;
 }

@@ -3,11 +3,13 @@ import { createFieldContext, type ChoiceField } from '../../../components/inputs
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SelectField } from '../../../ui/SelectField';
 import { Text } from '../../../ui/Text';
+import { useCommitSubscription } from '../planSubscriptions';
 import { useInputEditor } from '../useInputEditor';
 import { usePlanView } from '../usePlanView';
 
 export function ChoiceRow({ field, buyerIndex }: { field: ChoiceField; buyerIndex: number }) {
   const { applyEdit } = useInputEditor();
+  const subscribe = useCommitSubscription();
   const { value, options, hint } = usePlanView((state) => {
     const context = createFieldContext(state, buyerIndex);
     return {
@@ -15,7 +17,7 @@ export function ChoiceRow({ field, buyerIndex }: { field: ChoiceField; buyerInde
       options: field.getOptions(context),
       hint: field.getHint?.(context),
     };
-  });
+  }, subscribe);
 
   function chooseValue(nextValue: string) {
     applyEdit((state) => field.setValue(createFieldContext(state, buyerIndex), nextValue));

@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import { createFieldContext, type NumberField } from '../../../components/inputs/inputField';
 import { LOAN_AMOUNT_FIELD } from '../../../components/inputs/loanFields';
 import type { PlanState } from '../../../storage';
+import { useSettledValue } from '../../../ui/slider/activeDrag';
 import { SliderField } from '../../../ui/slider/SliderField';
 import { useInputEditor } from '../useInputEditor';
 import { useOnScreenSubscription } from '../planSubscriptions';
@@ -28,8 +29,9 @@ export function NumberRow({ field, buyerIndex }: { field: NumberField; buyerInde
     return (state: PlanState) => field.setValue(createFieldContext(state, buyerIndex), nextValue);
   }
 
+  const canReset = useSettledValue(!isAutomatic);
   const reset =
-    automatic && !isAutomatic
+    automatic && canReset
       ? {
           label: automatic.resetLabel,
           onPress: () => editor.applyEdit((state) => automatic.reset(createFieldContext(state, buyerIndex))),

@@ -6,6 +6,7 @@ import { formatNumber } from '../../../format/number';
 import { usePlanSelector } from '../../../storage';
 import { fitFontSize } from '../../../ui/fitFontSize';
 import { estimateMoneyWidthEm, Money } from '../../../ui/Money';
+import { useDragMinimum } from '../../../ui/slider/activeDrag';
 import { useCardContentWidth } from '../../../ui/useCardContentWidth';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
 import { LiveString, SummaryText } from './SummaryText';
@@ -36,8 +37,8 @@ function estimateRowWidthEm(plan: Plan): number {
 
 function Amount({ planKey }: Pick<CashFigureDefinition, 'planKey'>) {
   const availableWidth = useCardContentWidth() - COLUMN_GAP * (FIGURES.length - 1);
-  const fontSize = usePlanSelector(({ plan }) =>
-    fitFontSize('body', estimateRowWidthEm(plan), availableWidth),
+  const fontSize = useDragMinimum(
+    usePlanSelector(({ plan }) => fitFontSize('body', estimateRowWidthEm(plan), availableWidth)),
   );
   return (
     <Money

@@ -6,6 +6,7 @@ import { formatNumber, formatPercent } from '../../../format/number';
 import { usePlanSelector, type PlanState } from '../../../storage';
 import { fitFontSize } from '../../../ui/fitFontSize';
 import { estimateMoneyWidthEm, Money } from '../../../ui/Money';
+import { useDragMinimum } from '../../../ui/slider/activeDrag';
 import { useCardContentWidth } from '../../../ui/useCardContentWidth';
 import { COLUMN_GAP, LEFT_COLUMN_SHARE } from './columns';
 import { ExplainedFigure, type Explain } from './ExplainedFigure';
@@ -67,7 +68,7 @@ function fitAmounts(state: PlanState, rowWidth: number): number {
 }
 
 function Amount({ figure, rowWidth }: FigurePartProps) {
-  const fontSize = usePlanSelector((state) => fitAmounts(state, rowWidth));
+  const fontSize = useDragMinimum(usePlanSelector((state) => fitAmounts(state, rowWidth)));
   return (
     <Money
       amount={<LiveString select={(state) => formatNumber(figure.selectAmount(state))} />}
@@ -83,8 +84,10 @@ function Amount({ figure, rowWidth }: FigurePartProps) {
 
 function Detail({ figure, rowWidth }: FigurePartProps) {
   const columnWidth = rowWidth * figure.columnShare;
-  const fontSize = usePlanSelector((state) =>
-    fitFontSize('caption', figure.selectDetail(state).length * figure.detailCharacterWidthEm, columnWidth),
+  const fontSize = useDragMinimum(
+    usePlanSelector((state) =>
+      fitFontSize('caption', figure.selectDetail(state).length * figure.detailCharacterWidthEm, columnWidth),
+    ),
   );
   return (
     <SummaryText maxFontSizeMultiplier={1} style={{ fontSize }}>

@@ -135,3 +135,26 @@ describe('the summary', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+describe('the font size of the cash figures', () => {
+  async function renderPrice() {
+    await renderApp();
+    await pressButton('Property');
+  }
+
+  it('stays reduced while a drag returns from a large price', async () => {
+    await renderPrice();
+
+    moveSlider('Price', INPUT_RANGES.price, 20_000_000, 1_000_000);
+
+    expect(screen.getByText('S$24,600')).not.toHaveStyle({ fontSize: 15 });
+  });
+
+  it('is restored when that drag ends', async () => {
+    await renderPrice();
+
+    await dragSlider('Price', INPUT_RANGES.price, 20_000_000, 1_000_000);
+
+    expect(screen.getByText('S$24,600')).toHaveStyle({ fontSize: 15 });
+  });
+});
