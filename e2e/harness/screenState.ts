@@ -20,6 +20,13 @@ export interface Variant {
   deviceScaleFactor?: number;
 }
 
+/** Holds a toast on screen, which a slow machine would otherwise inspect as it fades. Timeout ids are sequential. */
+function clearPendingTimeouts(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    for (let timeoutId = window.setTimeout(() => {}); timeoutId > 0; timeoutId -= 1) clearTimeout(timeoutId);
+  });
+}
+
 /** Reaches `state` in the first of `variants`, then calls `inspect` in each of them. */
 export async function visitState(
   preview: Preview,
@@ -31,6 +38,7 @@ export async function visitState(
   for (const variantGroup of variantGroups) {
     await runApp(preview, { ...state, ...variantGroup[0] }, async (page) => {
       await state.steps?.(page);
+      if (state.isTransient) await clearPendingTimeouts(page);
       for (const variant of variantGroup) {
         await page.emulateMedia({ colorScheme: variant.theme });
         // Chromium drops the media query's change event if a render reads the query before the next frame.
