@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderApp, renderAppWithInput } from '../../../../test/renderApp';
 import { dragSlider, enterValue, moveSlider, pressButton } from '../../../../test/userActions';
 import { INPUT_RANGES } from '../../../domain';
@@ -137,6 +138,11 @@ describe('the summary', () => {
 });
 
 describe('the font size of the cash figures', () => {
+  // The preset's window is 750 pt wide, at which every amount fits.
+  const presetWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...presetWindow, width: 390 } }));
+  afterAll(() => Dimensions.set({ window: presetWindow }));
+
   async function renderPrice() {
     await renderApp();
     await pressButton('Property');
