@@ -17,13 +17,14 @@ interface FigureCellProps {
 /** An amount, above its difference from the first column. */
 function FigureCell({ row: { amounts, isShortfall }, columnIndex, fit }: FigureCellProps) {
   const amount = amounts[columnIndex] ?? null;
+  const fontSize = TEXT_SIZES.heading.fontSize * fit.fitScale;
   if (amount === null) {
     return (
       <Text
         size="heading"
         color="secondary"
         maxFontSizeMultiplier={fit.maxFontSizeMultiplier}
-        style={{ fontSize: TEXT_SIZES.heading.fontSize * fit.fitScale }}
+        style={{ fontSize }}
       >
         None
       </Text>
@@ -38,7 +39,8 @@ function FigureCell({ row: { amounts, isShortfall }, columnIndex, fit }: FigureC
         size="heading"
         color={isFailure ? 'danger' : 'primary'}
         signColor={isFailure ? 'danger' : 'secondary'}
-        {...fit}
+        fontSize={fontSize}
+        maxFontSizeMultiplier={fit.maxFontSizeMultiplier}
       />
       {difference !== 0 && (
         <Text size="caption" color="secondary" isTabular maxFontSizeMultiplier={fit.maxFontSizeMultiplier}>
