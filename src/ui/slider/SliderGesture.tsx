@@ -2,6 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
+import { useKeypad } from '../keypad/KeypadContext';
 import type { NumberInputProps } from '../numberInput';
 import { registerDrag, unregisterDrag } from './activeDrag';
 
@@ -26,13 +27,14 @@ export function SliderGesture({
   onCancel,
 }: SliderGestureProps) {
   const { haptics } = useServices();
+  const { closeKeypad } = useKeypad();
   const lastIndex = stops.length - 1;
   const drag = useRef<{ startIndex: number; value: number | null } | null>(null);
   const isTouched = useRef(false);
-  const [isDragging, setIsDragging] = useState(false);
-  // The native thumb moves only when its `value` changes. A position between two indexes guarantees a change
-  // after the release, even if a cap kept the value where it was.
-  const nativePosition = isDragging ? index + (index < lastIndex ? 0.01 : -0.01) : index;
+  // The native thumb ignores `value` while it is held, and otherwise moves only when `value` changes. Each release
+  // toggles an offset that rounds away, so the thumb returns to `index` even if a cap left that unchanged.
+  const [hasOffset, setHasOffset] = useState(false);
+  const nativePosition = hasOffset ? index + (index < lastIndex ? 0.01 : -0.01) : index;
 
   useEffect(
     () => () => {
@@ -45,7 +47,6 @@ export function SliderGesture({
     if (!drag.current) return;
     const finalValue = drag.current.value;
     drag.current = null;
-    setIsDragging(false);
     unregisterDrag();
     if (finalValue === null) return onCancel?.();
     haptics.playSelection();
@@ -53,9 +54,9 @@ export function SliderGesture({
   }
 
   function startDrag(reportedIndex: number) {
+    closeKeypad();
     registerDrag(finishDrag);
     drag.current = { startIndex: Math.round(reportedIndex), value: null };
-    setIsDragging(true);
     onEditStart?.();
   }
 
@@ -73,16 +74,17 @@ export function SliderGesture({
     startDrag(reportedIndex);
   }
 
+  function releaseThumb() {
+    isTouched.current = false;
+    finishDrag();
+    setHasOffset((hadOffset) => !hadOffset);
+  }
+
   function moveThumb(reportedIndex: number) {
     // Either a second finger on another slider ended this drag, or a hardware key moved the thumb with no touch.
     if (!drag.current) startDrag(index);
     previewStop(Math.round(reportedIndex));
-    if (!isTouched.current) finishDrag();
-  }
-
-  function releaseThumb() {
-    isTouched.current = false;
-    finishDrag();
+    if (!isTouched.current) releaseThumb();
   }
 
   return (
