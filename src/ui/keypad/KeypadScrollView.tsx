@@ -35,9 +35,9 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
   const scrollOffset = useRef(0);
   const [anchor, setAnchor] = useState<View | null>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
-  // The spacer outlasts the keypad until it has scrolled out of view, so that closing the keypad moves no row.
-  const [hasSpacer, setHasSpacer] = useState(false);
-  if (anchor && !hasSpacer) setHasSpacer(true);
+  // The padding outlasts the keypad until it has scrolled out of view, so that closing the keypad moves no row.
+  const [hasKeypadPadding, setHasKeypadPadding] = useState(false);
+  if (anchor && !hasKeypadPadding) setHasKeypadPadding(true);
 
   /** Scrolls until the bottom of `view` is above `limitY` and inside the list, but no further than its top allows. */
   function revealView(view: View, limitY = Infinity) {
@@ -60,9 +60,9 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     scrollOffset.current = contentOffset.y;
-    const spacerTop = contentSize.height - keypad.height;
-    const isSpacerHidden = contentOffset.y <= Math.max(0, spacerTop - layoutMeasurement.height);
-    if (hasSpacer && !anchor && isSpacerHidden) setHasSpacer(false);
+    const paddingTop = contentSize.height - keypad.height;
+    const isPaddingHidden = contentOffset.y <= Math.max(0, paddingTop - layoutMeasurement.height);
+    if (hasKeypadPadding && !anchor && isPaddingHidden) setHasKeypadPadding(false);
   }
 
   return (
@@ -78,7 +78,7 @@ export function KeypadScrollView({ children, bottomInset = 0 }: KeypadScrollView
         contentContainerStyle={{
           gap: CARD_GAP,
           paddingHorizontal: SCREEN_MARGIN,
-          paddingBottom: SCREEN_MARGIN + bottomInset + (hasSpacer ? keypad.height : 0),
+          paddingBottom: SCREEN_MARGIN + bottomInset + (hasKeypadPadding ? keypad.height : 0),
         }}
         scrollEventThrottle={16}
         onScroll={trackScroll}

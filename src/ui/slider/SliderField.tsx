@@ -31,7 +31,7 @@ interface FieldLayoutProps extends Omit<SliderFieldProps, 'hint' | 'isHintWarnin
   hasHint: boolean;
 }
 
-function LiveString({ name }: { name: 'text' | 'hint' }) {
+function FieldString({ name }: { name: 'text' | 'hint' }) {
   return use(LiveValueContext)[name];
 }
 
@@ -46,7 +46,7 @@ function Hint({ lineCount, height }: { lineCount: number; height: number }) {
       className="pointer-events-none -mb-1.5 -mt-1"
       style={{ height }}
     >
-      <LiveString name="hint" />
+      <FieldString name="hint" />
     </Text>
   );
 }
@@ -69,7 +69,7 @@ const FieldLayout = memo(function FieldLayout({ hasHint, reset, ref, ...inputPro
           <IconButton glyph={RotateCcw} size={18} accessibilityLabel={reset.label} onPress={reset.onPress} />
         )}
         <KeypadPill {...inputProps}>
-          <LiveString name="text" />
+          <FieldString name="text" />
         </KeypadPill>
       </View>
       {hasHint && <Hint lineCount={hintLineCount} height={hintHeight} />}

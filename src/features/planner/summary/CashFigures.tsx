@@ -57,7 +57,7 @@ export function CashFigures() {
     <View className="mt-1.5 flex-row border-t border-summary-track pt-1" style={{ gap: COLUMN_GAP }}>
       {FIGURES.map(({ label, planKey, explain }) => (
         <ExplainedFigure key={label} explain={explain}>
-          <SummaryText>{label}</SummaryText>
+          <SummaryText maxFontSizeMultiplier={1}>{label}</SummaryText>
           <Amount planKey={planKey} />
         </ExplainedFigure>
       ))}

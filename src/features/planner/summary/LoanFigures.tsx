@@ -60,7 +60,7 @@ interface FigurePartProps {
 }
 
 /** Both amounts have the size of the tighter one, so that they share a baseline. */
-function fitAmounts(state: PlanState, rowWidth: number): number {
+function fitAmountFontSize(state: PlanState, rowWidth: number): number {
   const widthsEm = FIGURES.map(
     ({ selectAmount, columnShare }) => estimateMoneyWidthEm(selectAmount(state)) / columnShare,
   );
@@ -68,7 +68,7 @@ function fitAmounts(state: PlanState, rowWidth: number): number {
 }
 
 function Amount({ figure, rowWidth }: FigurePartProps) {
-  const fontSize = useDragMinimum(usePlanSelector((state) => fitAmounts(state, rowWidth)));
+  const fontSize = useDragMinimum(usePlanSelector((state) => fitAmountFontSize(state, rowWidth)));
   return (
     <Money
       amount={<LiveString select={(state) => formatNumber(figure.selectAmount(state))} />}
