@@ -6,6 +6,9 @@ import { useKeypad } from '../keypad/KeypadContext';
 import type { NumberInputProps } from '../numberInput';
 import { registerDrag, unregisterDrag } from './activeDrag';
 
+/** Small enough to round away, and large enough to survive a 32-bit float at index 200. */
+const POSITION_OFFSET = 0.0001;
+
 const styles = StyleSheet.create({ nativeSlider: { height: 44 } });
 
 interface SliderGestureProps extends Pick<
@@ -32,9 +35,9 @@ export function SliderGesture({
   const drag = useRef<{ startIndex: number; value: number | null } | null>(null);
   const isTouched = useRef(false);
   // The native thumb ignores `value` while it is held, and otherwise moves only when `value` changes. Each release
-  // toggles an offset that rounds away, so the thumb returns to `index` even if a cap left that unchanged.
+  // toggles an offset, so the thumb returns to `index` even if a cap left that unchanged.
   const [hasOffset, setHasOffset] = useState(false);
-  const nativePosition = hasOffset ? index + (index < lastIndex ? 0.01 : -0.01) : index;
+  const nativePosition = hasOffset ? index + (index < lastIndex ? POSITION_OFFSET : -POSITION_OFFSET) : index;
 
   useEffect(
     () => () => {
