@@ -120,7 +120,7 @@ export const HOUSEHOLD_FIELDS: InputField[] = [
     getValue: ({ input }) => input.isMarriedCouple,
     setValue: ({ input }, isMarriedCouple) => ({ ...input, isMarriedCouple }),
     getPlacement: ({ input }) => choosePlacement(input.buyers.length === 2),
-    getHint: () => 'To each other; can lower or refund stamp duty',
+    getHint: () => 'Both buyers; can reduce stamp duty',
   },
   {
     kind: 'switch',

@@ -14,10 +14,9 @@ import { LiveString, SummaryText } from './SummaryText';
 function describeNextStep({ plan, getMaxPrice }: PlanState): string {
   if (plan.affordabilityStatus === 'NOT_ELIGIBLE') return 'See why';
   if (plan.affordabilityStatus === 'NOT_AFFORDABLE') {
-    // With a cut top-up, adding `totalShortfall` to the cash would raise the top-up and leave a shortfall.
-    return plan.assessment.cpf.isTopUpCut
-      ? 'Top-up exceeds cash'
-      : `Need ${formatMoney(plan.totalShortfall)} more`;
+    const shortfall = formatMoney(plan.totalShortfall);
+    // With a cut top-up, added cash goes to the top-up first, so the text must not ask for that amount.
+    return plan.assessment.cpf.isTopUpCut ? `${shortfall} short` : `Need ${shortfall} more`;
   }
   return `Up to ${formatMoney(getMaxPrice() ?? plan.price)}`;
 }

@@ -79,10 +79,10 @@ describe('the summary', () => {
     expect(screen.getByText('Need S$268,100 more')).toBeOnTheScreen();
   });
 
-  it('names the CPF top-up instead of an amount when added cash would go to the top-up', async () => {
+  it('states the shortfall without asking for it when added cash would go to the top-up', async () => {
     await renderAppWithInput({ funds: { cash: 50_000, cpfTopUp: 80_000 } });
 
-    expect(getFigure('Not affordable, Top-up exceeds cash')).toBeOnTheScreen();
+    expect(getFigure('Not affordable, S$78,100 short')).toBeOnTheScreen();
   });
 
   it('shows the highest affordable price when the purchase is affordable', async () => {
